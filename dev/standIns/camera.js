@@ -1,0 +1,102 @@
+import {
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useSyncExternalStore,
+} from 'react';
+import {View} from 'react-native';
+import {
+  createPermissionMethods,
+  getControls,
+  setControls,
+  subscribeToControls,
+} from './controls';
+
+const MEDIA_STYLE = {
+  position: 'absolute',
+  width: '100%',
+  height: '100%',
+  objectFit: 'cover',
+};
+
+function captureFrame(element) {
+  const canvas = document.createElement('canvas');
+  canvas.width = element.videoWidth ?? element.naturalWidth;
+  canvas.height = element.videoHeight ?? element.naturalHeight;
+  canvas.getContext('2d').drawImage(element, 0, 0);
+  return canvas.toDataURL('image/jpeg', 0.9);
+}
+
+function Webcam({ref, onReady, onError}) {
+  const onErrorRef = useRef(onError);
+
+  useEffect(() => {
+    const video = ref.current;
+    const streamPromise = navigator.mediaDevices.getUserMedia({video: true});
+    streamPromise.then(stream => {
+      video.srcObject = stream;
+    }, onErrorRef.current);
+    return () => {
+      streamPromise.then(stream => stream.getTracks()[0].stop());
+    };
+  }, [ref]);
+
+  return <video ref={ref} autoPlay style={MEDIA_STYLE} onPlaying={onReady} />;
+}
+
+function CameraView({ref, style, onReady, onError}) {
+  const mediaRef = useRef(null);
+  const picture = useSyncExternalStore(
+    subscribeToControls,
+    () => getControls().picture,
+  );
+
+  useImperativeHandle(ref, () => ({
+    async takePhoto() {
+      await mediaRef.current.decode?.();
+      return {uri: captureFrame(mediaRef.current)};
+    },
+  }));
+
+  return (
+    <View style={style}>
+      {picture === 'webcam' ? (
+        <Webcam ref={mediaRef} onReady={onReady} onError={onError} />
+      ) : (
+        <img
+          ref={mediaRef}
+          src={picture}
+          alt=""
+          style={MEDIA_STYLE}
+          onLoad={onReady}
+          onError={onError}
+        />
+      )}
+    </View>
+  );
+}
+
+/** Reports the code that was entered in the control panel, once. */
+function CodeScannerView({active, style, onCode}) {
+  const scannedCode = useSyncExternalStore(
+    subscribeToControls,
+    () => getControls().scannedCode,
+  );
+
+  useEffect(() => {
+    if (active && scannedCode) {
+      setControls({scannedCode: null});
+      onCode(scannedCode);
+    }
+  }, [active, scannedCode, onCode]);
+
+  return <View style={style} />;
+}
+
+export const camera = {
+  ...createPermissionMethods('cameraPermission'),
+  openSettings: async () => setControls({cameraPermission: 'granted'}),
+  View: CameraView,
+};
+
+export const codeScanner = {View: CodeScannerView};

@@ -1,0 +1,26 @@
+async function resolveCredential(credentialPromise) {
+  try {
+    return (await credentialPromise).toJSON();
+  } catch (error) {
+    if (error.name === 'NotAllowedError') {
+      return null;
+    }
+    throw error;
+  }
+}
+
+export const passkeys = {
+  isSupported: () => 'PublicKeyCredential' in window,
+  create: options =>
+    resolveCredential(
+      navigator.credentials.create({
+        publicKey: PublicKeyCredential.parseCreationOptionsFromJSON(options),
+      }),
+    ),
+  get: options =>
+    resolveCredential(
+      navigator.credentials.get({
+        publicKey: PublicKeyCredential.parseRequestOptionsFromJSON(options),
+      }),
+    ),
+};
