@@ -10,7 +10,7 @@ const DEFAULT_CONTROLS = {
   cameraPermission: 'prompt',
   locationPermission: 'prompt',
   // A URL, or 'webcam'.
-  picture: 'faces/enrolled-probe.jpg',
+  picture: 'faces/astronaut-probe.jpg',
   scannedCode: null,
 };
 

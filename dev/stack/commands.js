@@ -1,0 +1,68 @@
+const {execFileSync} = require('node:child_process');
+const path = require('node:path');
+const {ROOT_DIRECTORY, SERVER_DIRECTORY} = require('./createStack');
+
+function runServerCommand(stack, command, args) {
+  return execFileSync(command, args, {
+    cwd: SERVER_DIRECTORY,
+    env: {...process.env, ...stack.env, PYTHONPATH: SERVER_DIRECTORY},
+    encoding: 'utf8',
+    stdio: 'pipe',
+  });
+}
+
+function runFlask(stack, ...args) {
+  return runServerCommand(stack, 'flask', ['--app', 'kitpoint', ...args]);
+}
+
+/** Runs SQL through psql and returns its unaligned output. */
+function runSql(databaseName, sql) {
+  const args = ['-XqAt', '-v', 'ON_ERROR_STOP=1', '-c', sql, databaseName];
+  return execFileSync('psql', args, {encoding: 'utf8', stdio: 'pipe'}).trim();
+}
+
+function hasDatabase(databaseName) {
+  const sql = `SELECT 1 FROM pg_database WHERE datname = '${databaseName}'`;
+  return runSql('postgres', sql) === '1';
+}
+
+function createDatabase(databaseName, templateName = 'template0') {
+  runSql(
+    'postgres',
+    `CREATE DATABASE ${databaseName} TEMPLATE ${templateName} ENCODING 'UTF8'`,
+  );
+}
+
+function dropDatabase(databaseName) {
+  runSql('postgres', `DROP DATABASE IF EXISTS ${databaseName} WITH (FORCE)`);
+}
+
+function getSampleFacesDirectory(stack) {
+  return path.join(stack.dataDirectory, 'public/faces');
+}
+
+function writeSampleFaces(stack) {
+  runServerCommand(stack, 'python', [
+    'tests/sample_faces.py',
+    getSampleFacesDirectory(stack),
+  ]);
+}
+
+/** Fills a migrated database with the demo site, unless it has operators. */
+function seedDemoSite(stack) {
+  runServerCommand(stack, 'python', [
+    path.join(ROOT_DIRECTORY, 'dev/seed/seed_demo_site.py'),
+    getSampleFacesDirectory(stack),
+  ]);
+}
+
+module.exports = {
+  createDatabase,
+  dropDatabase,
+  getSampleFacesDirectory,
+  hasDatabase,
+  runFlask,
+  runSql,
+  seedDemoSite,
+  writeSampleFaces,
+};
