@@ -1,0 +1,1 @@
+"""Request parsing, access control and OpenAPI, all derived from view annotations."""

@@ -1,0 +1,1 @@
+"""Flask commands. `create_app` registers the `blueprint` of every module."""

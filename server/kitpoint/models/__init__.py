@@ -1,0 +1,1 @@
+"""SQLAlchemy tables. `create_app` imports every module, so Alembic sees all of them."""

@@ -1,0 +1,7 @@
+from typing import Literal
+
+from kitpoint.schemas.base import Schema
+
+
+class HealthResponse(Schema):
+    status: Literal["ok"] = "ok"

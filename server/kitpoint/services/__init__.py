@@ -1,0 +1,1 @@
+"""Business rules. Services flush; the route, task or command that calls them commits."""

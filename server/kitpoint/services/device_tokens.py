@@ -1,0 +1,23 @@
+"""The secret that identifies a device. Only its hash is stored."""
+
+import hashlib
+import secrets
+
+from sqlalchemy import select
+
+from kitpoint.extensions import db
+from kitpoint.models.device import Device
+
+
+def generate_device_token() -> str:
+    return secrets.token_urlsafe(32)
+
+
+def hash_device_token(token: str) -> str:
+    return hashlib.sha256(token.encode(errors="replace")).hexdigest()
+
+
+def find_device_by_token(token: str | None) -> Device | None:
+    if not token:
+        return None
+    return db.session.scalar(select(Device).where(Device.token_hash == hash_device_token(token)))

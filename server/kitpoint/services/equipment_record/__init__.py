@@ -1,0 +1,1 @@
+"""An employee's signed equipment record, as a PDF for an inspector."""

@@ -1,0 +1,1 @@
+"""Celery tasks. A module may list its periodic tasks in `BEAT_SCHEDULE`."""

@@ -1,0 +1,5 @@
+"""Entry point of `celery --app kitpoint.worker`."""
+
+from kitpoint import create_app
+
+celery = create_app().extensions["celery"]

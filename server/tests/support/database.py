@@ -1,0 +1,35 @@
+"""A throwaway database on the PostgreSQL server that libpq's variables name."""
+
+import uuid
+from contextlib import contextmanager
+
+import psycopg
+from psycopg import sql
+from sqlalchemy import text
+
+from kitpoint.extensions import db
+
+
+@contextmanager
+def create_test_database():
+    """Yield the URL of a new, empty database."""
+    name = f"kitpoint_test_{uuid.uuid4().hex[:12]}"
+    identifier = sql.Identifier(name)
+    with psycopg.connect(dbname="postgres", autocommit=True) as connection:
+        connection.execute(sql.SQL("CREATE DATABASE {}").format(identifier))
+        connection.execute(
+            sql.SQL("ALTER DATABASE {} SET synchronous_commit = off").format(identifier)
+        )
+        try:
+            yield f"postgresql:///{name}"
+        finally:
+            connection.execute(sql.SQL("DROP DATABASE {} WITH (FORCE)").format(identifier))
+
+
+def reset_database():
+    """Return the database to its state after the migrations."""
+    db.session.rollback()
+    table_names = ", ".join(f'"{name}"' for name in db.metadata.tables)
+    db.session.execute(text(f"TRUNCATE {table_names}"))
+    db.session.execute(text("INSERT INTO organisation DEFAULT VALUES"))
+    db.session.commit()
