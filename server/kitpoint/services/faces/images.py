@@ -1,0 +1,50 @@
+"""The images that enrolment stores. Re-encoding bounds their size and drops their metadata."""
+
+import base64
+import io
+
+from PIL import Image, ImageOps
+
+from kitpoint.errors import UnprocessableError
+from kitpoint.services.faces.encoder import decode_photo
+from kitpoint.services.media import open_image, verify_image
+
+REFERENCE_PHOTO_SIZE = (320, 320)
+MAX_SIGNATURE_SIZE = (1000, 1000)
+
+
+def read_photo(data: bytes) -> Image.Image:
+    image = open_image(data)
+    try:
+        return decode_photo(image)
+    # Pillow reports damaged pixel data and damaged EXIF data with any of these.
+    except (OSError, SyntaxError, TypeError, ValueError) as error:
+        raise UnprocessableError("invalid_image", "The image cannot be decoded.") from error
+
+
+def encode_reference_photo(portrait: Image.Image) -> bytes:
+    return _encode_image(ImageOps.fit(portrait, REFERENCE_PHOTO_SIZE), "JPEG")
+
+
+def encode_signature(data: bytes) -> bytes:
+    """Return the signature as a greyscale PNG on white, or refuse an image without strokes."""
+    verify_image(data)
+    strokes = open_image(data).convert("LA")
+    strokes.thumbnail(MAX_SIGNATURE_SIZE)
+    signature = Image.new("L", strokes.size, "white")
+    signature.paste(strokes, mask=strokes)
+    darkest, lightest = signature.getextrema()
+    if darkest == lightest:
+        raise UnprocessableError("blank_signature", "consentSignature has no strokes.")
+    return _encode_image(signature, "PNG")
+
+
+def build_data_uri(mime_type: str, data: bytes) -> str:
+    return f"data:{mime_type};base64,{base64.b64encode(data).decode()}"
+
+
+def _encode_image(image: Image.Image, image_format: str) -> bytes:
+    image.info.clear()
+    buffer = io.BytesIO()
+    image.save(buffer, image_format)
+    return buffer.getvalue()
