@@ -1,0 +1,14 @@
+import {SkeletonList} from './Skeleton';
+import {ErrorState} from './StateView';
+
+/** Renders `children(data)` once `query` has data, and its loading or error state until then. */
+export function QueryView({query, skeleton = <SkeletonList />, children}) {
+  if (query.data !== undefined) {
+    return children(query.data);
+  }
+  return query.error ? (
+    <ErrorState error={query.error} onRetry={query.refetch} />
+  ) : (
+    skeleton
+  );
+}

@@ -1,0 +1,12 @@
+import {useNavigation} from '@react-navigation/native';
+import {createContext, useContext} from 'react';
+
+/** Set inside TwoPane: `{ isDetail, coversList, closeDetail, setHasUnsavedChanges }`. */
+export const PaneContext = createContext({isDetail: false});
+
+/** Returns a function that closes the current screen, whether it is a route or a detail pane. */
+export function useCloseScreen() {
+  const navigation = useNavigation();
+  const pane = useContext(PaneContext);
+  return pane.isDetail ? pane.closeDetail : navigation.goBack;
+}

@@ -1,0 +1,102 @@
+import {useNavigation} from '@react-navigation/native';
+import {useCallback, useMemo, useState} from 'react';
+import {View} from 'react-native';
+
+import {createThemedStyles, useIsWide} from '../../theme';
+import {StateView} from '../feedback/StateView';
+import {DiscardSheet} from '../sheets/DiscardSheet';
+import {PaneContext} from './PaneContext';
+
+/**
+ * Tracks the open row of a TwoPane. A narrow window pushes `routeName` instead, with the id in
+ * the route parameter `paramName`.
+ */
+export function useDetailSelection(routeName, paramName) {
+  const navigation = useNavigation();
+  const isWide = useIsWide();
+  const [selectedId, setSelectedId] = useState(null);
+  const [blockedId, setBlockedId] = useState(null);
+  const [hasUnsavedChanges, setHasUnsavedChanges] = useState(false);
+  const closeDetail = useCallback(() => setSelectedId(null), []);
+
+  function openDetail(id) {
+    if (!isWide) {
+      navigation.navigate(routeName, {[paramName]: id});
+    } else if (hasUnsavedChanges && id !== selectedId) {
+      setBlockedId(id);
+    } else {
+      setSelectedId(id);
+    }
+  }
+
+  return {
+    selectedId,
+    openDetail,
+    closeDetail,
+    setHasUnsavedChanges,
+    discardSheetProps: {
+      visible: blockedId !== null,
+      onClose: () => setBlockedId(null),
+      onDiscard: () => setSelectedId(blockedId),
+    },
+  };
+}
+
+/**
+ * Shows `list` beside the selected row's detail. When the window narrows with a detail open
+ * (a tablet is rotated), the detail stays mounted and takes the whole width.
+ */
+export function TwoPane({selection, list, renderDetail, placeholder}) {
+  const styles = useStyles();
+  const isWide = useIsWide();
+  const {selectedId, closeDetail, setHasUnsavedChanges, discardSheetProps} =
+    selection;
+  const hasDetail = selectedId !== null;
+  const pane = useMemo(
+    () => ({
+      isDetail: true,
+      coversList: !isWide,
+      closeDetail,
+      setHasUnsavedChanges,
+    }),
+    [isWide, closeDetail, setHasUnsavedChanges],
+  );
+
+  return (
+    <View style={styles.panes}>
+      <View
+        style={
+          isWide ? styles.listPane : [styles.fill, hasDetail && styles.hidden]
+        }>
+        {list}
+      </View>
+      {hasDetail && (
+        <View key={selectedId} style={styles.fill}>
+          <PaneContext.Provider value={pane}>
+            {renderDetail(selectedId)}
+          </PaneContext.Provider>
+        </View>
+      )}
+      {!hasDetail && isWide && (
+        <View style={[styles.fill, styles.placeholder]}>
+          <StateView {...placeholder} />
+        </View>
+      )}
+      <DiscardSheet {...discardSheetProps} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  panes: {flex: 1, flexDirection: 'row', backgroundColor: colors.background},
+  listPane: {
+    width: '42%',
+    minWidth: 360,
+    maxWidth: 480,
+    borderRightWidth: 1,
+    borderRightColor: colors.outline,
+  },
+  fill: {flex: 1},
+  hidden: {display: 'none'},
+  placeholder: {justifyContent: 'center'},
+}));

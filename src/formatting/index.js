@@ -1,0 +1,3 @@
+export * from './errorMessages';
+export * from './text';
+export * from './useFormat';

@@ -1,0 +1,3 @@
+export const adminTabRoutes = [];
+
+export const adminRoutes = [];

@@ -1,0 +1,3 @@
+export const operatorTabRoutes = [];
+
+export const historyRoutes = [];

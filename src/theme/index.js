@@ -1,0 +1,4 @@
+export * from './hooks';
+export * from './metrics';
+export * from './themes';
+export * from './typography';

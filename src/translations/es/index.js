@@ -1,0 +1,15 @@
+export {default as admin} from './admin.json';
+export {default as adminEmployees} from './adminEmployees.json';
+export {default as adminImports} from './adminImports.json';
+export {default as adminMovements} from './adminMovements.json';
+export {default as adminStock} from './adminStock.json';
+export {default as auth} from './auth.json';
+export {default as binding} from './binding.json';
+export {default as common} from './common.json';
+export {default as history} from './history.json';
+export {default as home} from './home.json';
+export {default as identification} from './identification.json';
+export {default as movement} from './movement.json';
+export {default as reports} from './reports.json';
+export {default as settings} from './settings.json';
+export {default as stock} from './stock.json';
