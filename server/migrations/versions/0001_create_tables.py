@@ -90,9 +90,6 @@ def upgrade() -> None:
                 "fall",
                 "other",
                 name="itemcategory",
-                native_enum=False,
-                create_constraint=True,
-                length=40,
             ),
             server_default="other",
             nullable=False,
@@ -117,14 +114,6 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("change_txid", sa.BigInteger(), server_default=sa.text("0"), nullable=False),
-        sa.CheckConstraint(
-            "category IN ('head', 'eyes', 'ears', 'breathing', 'hands', 'body', 'feet', 'fall', 'other')",
-            name="itemcategory",
-        ),
-        sa.CheckConstraint(
-            "category IN ('head', 'eyes', 'ears', 'breathing', 'hands', 'body', 'feet', 'fall', 'other')",
-            name=op.f("ck_items_itemcategory"),
-        ),
         sa.CheckConstraint("cardinality(sizes) > 0", name=op.f("ck_items_sizes_not_empty")),
         sa.CheckConstraint("lifespan_days > 0", name=op.f("ck_items_lifespan_days_positive")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_items")),
@@ -136,32 +125,9 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
-        sa.Column(
-            "role",
-            sa.Enum(
-                "operator",
-                "admin",
-                name="operatorrole",
-                native_enum=False,
-                create_constraint=True,
-                length=40,
-            ),
-            nullable=False,
-        ),
+        sa.Column("role", sa.Enum("operator", "admin", name="operatorrole"), nullable=False),
         sa.Column("active", sa.Boolean(), server_default=sa.text("true"), nullable=False),
-        sa.Column(
-            "language",
-            sa.Enum(
-                "en",
-                "es",
-                "pt-BR",
-                name="language",
-                native_enum=False,
-                create_constraint=True,
-                length=40,
-            ),
-            nullable=True,
-        ),
+        sa.Column("language", sa.Enum("en", "es", "pt-BR", name="language"), nullable=True),
         sa.Column(
             "daily_email_enabled", sa.Boolean(), server_default=sa.text("true"), nullable=False
         ),
@@ -173,10 +139,6 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
-        sa.CheckConstraint("language IN ('en', 'es', 'pt-BR')", name="language"),
-        sa.CheckConstraint("language IN ('en', 'es', 'pt-BR')", name=op.f("ck_operators_language")),
-        sa.CheckConstraint("role IN ('operator', 'admin')", name="operatorrole"),
-        sa.CheckConstraint("role IN ('operator', 'admin')", name=op.f("ck_operators_operatorrole")),
         sa.CheckConstraint("email = lower(email)", name=op.f("ck_operators_email_is_lowercase")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_operators")),
         sa.UniqueConstraint("email", name=op.f("uq_operators_email")),
@@ -191,15 +153,7 @@ def upgrade() -> None:
         sa.Column("time_zone", sa.Text(), server_default="UTC", nullable=False),
         sa.Column(
             "language",
-            sa.Enum(
-                "en",
-                "es",
-                "pt-BR",
-                name="language",
-                native_enum=False,
-                create_constraint=True,
-                length=40,
-            ),
+            sa.Enum("en", "es", "pt-BR", name="language"),
             server_default="en",
             nullable=False,
         ),
@@ -234,10 +188,6 @@ def upgrade() -> None:
         ),
         sa.Column(
             "face_matching_enabled", sa.Boolean(), server_default=sa.text("true"), nullable=False
-        ),
-        sa.CheckConstraint("language IN ('en', 'es', 'pt-BR')", name="language"),
-        sa.CheckConstraint(
-            "language IN ('en', 'es', 'pt-BR')", name=op.f("ck_organisation_language")
         ),
         sa.CheckConstraint("id = 1", name=op.f("ck_organisation_single_row")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_organisation")),
@@ -317,28 +267,13 @@ def upgrade() -> None:
         "deletion_requests",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("employee_id", sa.Uuid(), nullable=False),
-        sa.Column(
-            "status",
-            sa.Enum(
-                "open",
-                "done",
-                name="deletionrequeststatus",
-                native_enum=False,
-                create_constraint=True,
-                length=40,
-            ),
-            nullable=False,
-        ),
+        sa.Column("status", sa.Enum("open", "done", name="deletionrequeststatus"), nullable=False),
         sa.Column("requested_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("recorded_by_id", sa.Uuid(), nullable=False),
         sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
         sa.CheckConstraint(
             "(status = 'done') = (completed_at IS NOT NULL)",
             name=op.f("ck_deletion_requests_done_has_time"),
-        ),
-        sa.CheckConstraint("status IN ('open', 'done')", name="deletionrequeststatus"),
-        sa.CheckConstraint(
-            "status IN ('open', 'done')", name=op.f("ck_deletion_requests_deletionrequeststatus")
         ),
         sa.ForeignKeyConstraint(
             ["employee_id"], ["employees.id"], name=op.f("fk_deletion_requests_employee_id")
@@ -364,16 +299,7 @@ def upgrade() -> None:
         sa.Column("point_id", sa.Uuid(), nullable=False),
         sa.Column(
             "status",
-            sa.Enum(
-                "pending",
-                "approved",
-                "rejected",
-                "revoked",
-                name="devicestatus",
-                native_enum=False,
-                create_constraint=True,
-                length=40,
-            ),
+            sa.Enum("pending", "approved", "rejected", "revoked", name="devicestatus"),
             nullable=False,
         ),
         sa.Column("requested_by_id", sa.Uuid(), nullable=False),
@@ -390,13 +316,6 @@ def upgrade() -> None:
                 "fold_text(coalesce(name, '') || ' ' || coalesce(install_id, ''))", persisted=True
             ),
             nullable=False,
-        ),
-        sa.CheckConstraint(
-            "status IN ('pending', 'approved', 'rejected', 'revoked')", name="devicestatus"
-        ),
-        sa.CheckConstraint(
-            "status IN ('pending', 'approved', 'rejected', 'revoked')",
-            name=op.f("ck_devices_devicestatus"),
         ),
         sa.CheckConstraint(
             "pending_count >= 0", name=op.f("ck_devices_pending_count_not_negative")
@@ -550,30 +469,11 @@ def upgrade() -> None:
         "movements",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column(
-            "type",
-            sa.Enum(
-                "issue",
-                "return",
-                "exchange",
-                name="movementtype",
-                native_enum=False,
-                create_constraint=True,
-                length=40,
-            ),
-            nullable=False,
+            "type", sa.Enum("issue", "return", "exchange", name="movementtype"), nullable=False
         ),
         sa.Column(
             "status",
-            sa.Enum(
-                "applied",
-                "rejected",
-                "dismissed",
-                "reversed",
-                name="movementstatus",
-                native_enum=False,
-                create_constraint=True,
-                length=40,
-            ),
+            sa.Enum("applied", "rejected", "dismissed", "reversed", name="movementstatus"),
             nullable=False,
         ),
         sa.Column("employee_id", sa.Uuid(), nullable=False),
@@ -582,18 +482,7 @@ def upgrade() -> None:
         sa.Column("device_id", sa.Uuid(), nullable=False),
         sa.Column("sender_device_id", sa.Uuid(), nullable=False),
         sa.Column("uploaded_by", sa.Uuid(), nullable=False),
-        sa.Column(
-            "ident_method",
-            sa.Enum(
-                "face",
-                "manual",
-                name="identmethod",
-                native_enum=False,
-                create_constraint=True,
-                length=40,
-            ),
-            nullable=False,
-        ),
+        sa.Column("ident_method", sa.Enum("face", "manual", name="identmethod"), nullable=False),
         sa.Column("face_score", sa.Double(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("clock_offset_ms", sa.BigInteger(), nullable=False),
@@ -617,21 +506,6 @@ def upgrade() -> None:
         sa.CheckConstraint(
             "(rejection_code IS NOT NULL) = (status IN ('rejected', 'dismissed'))",
             name=op.f("ck_movements_rejection_code_matches_status"),
-        ),
-        sa.CheckConstraint("ident_method IN ('face', 'manual')", name="identmethod"),
-        sa.CheckConstraint(
-            "ident_method IN ('face', 'manual')", name=op.f("ck_movements_identmethod")
-        ),
-        sa.CheckConstraint(
-            "status IN ('applied', 'rejected', 'dismissed', 'reversed')", name="movementstatus"
-        ),
-        sa.CheckConstraint(
-            "status IN ('applied', 'rejected', 'dismissed', 'reversed')",
-            name=op.f("ck_movements_movementstatus"),
-        ),
-        sa.CheckConstraint("type IN ('issue', 'return', 'exchange')", name="movementtype"),
-        sa.CheckConstraint(
-            "type IN ('issue', 'return', 'exchange')", name=op.f("ck_movements_movementtype")
         ),
         sa.CheckConstraint(
             "(lat IS NULL) = (lng IS NULL)", name=op.f("ck_movements_coordinates_paired")
@@ -694,9 +568,6 @@ def upgrade() -> None:
                 "closed",
                 "reversed",
                 name="assignmentstatus",
-                native_enum=False,
-                create_constraint=True,
-                length=40,
             ),
             nullable=False,
         ),
@@ -704,14 +575,6 @@ def upgrade() -> None:
         sa.Column("change_txid", sa.BigInteger(), server_default=sa.text("0"), nullable=False),
         sa.CheckConstraint(
             "(status = 'active') = (qty > 0)", name=op.f("ck_assignments_active_while_held")
-        ),
-        sa.CheckConstraint(
-            "status IN ('active', 'returned', 'exchanged', 'lost', 'closed', 'reversed')",
-            name="assignmentstatus",
-        ),
-        sa.CheckConstraint(
-            "status IN ('active', 'returned', 'exchanged', 'lost', 'closed', 'reversed')",
-            name=op.f("ck_assignments_assignmentstatus"),
         ),
         sa.CheckConstraint(
             "qty BETWEEN 0 AND issued_qty", name=op.f("ck_assignments_qty_within_issued_qty")
@@ -756,48 +619,17 @@ def upgrade() -> None:
         sa.Column("movement_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("position", sa.Integer(), nullable=False),
-        sa.Column(
-            "direction",
-            sa.Enum(
-                "out",
-                "in",
-                name="linedirection",
-                native_enum=False,
-                create_constraint=True,
-                length=40,
-            ),
-            nullable=False,
-        ),
+        sa.Column("direction", sa.Enum("out", "in", name="linedirection"), nullable=False),
         sa.Column("item_id", sa.Uuid(), nullable=False),
         sa.Column("size", sa.Text(), nullable=False),
         sa.Column("qty", sa.Integer(), nullable=False),
         sa.Column("assignment_id", sa.Uuid(), nullable=True),
         sa.Column(
-            "condition",
-            sa.Enum(
-                "good",
-                "damaged",
-                "lost",
-                name="returncondition",
-                native_enum=False,
-                create_constraint=True,
-                length=40,
-            ),
-            nullable=True,
+            "condition", sa.Enum("good", "damaged", "lost", name="returncondition"), nullable=True
         ),
         sa.Column(
             "reason",
-            sa.Enum(
-                "size",
-                "worn",
-                "damage",
-                "expired",
-                "lost",
-                name="exchangereason",
-                native_enum=False,
-                create_constraint=True,
-                length=40,
-            ),
+            sa.Enum("size", "worn", "damage", "expired", "lost", name="exchangereason"),
             nullable=True,
         ),
         sa.Column("item_name", sa.Text(), nullable=False),
@@ -806,22 +638,6 @@ def upgrade() -> None:
         sa.CheckConstraint(
             "(direction = 'in') = (assignment_id IS NOT NULL)",
             name=op.f("ck_movement_lines_in_line_has_assignment"),
-        ),
-        sa.CheckConstraint("condition IN ('good', 'damaged', 'lost')", name="returncondition"),
-        sa.CheckConstraint(
-            "condition IN ('good', 'damaged', 'lost')",
-            name=op.f("ck_movement_lines_returncondition"),
-        ),
-        sa.CheckConstraint("direction IN ('out', 'in')", name="linedirection"),
-        sa.CheckConstraint(
-            "direction IN ('out', 'in')", name=op.f("ck_movement_lines_linedirection")
-        ),
-        sa.CheckConstraint(
-            "reason IN ('size', 'worn', 'damage', 'expired', 'lost')", name="exchangereason"
-        ),
-        sa.CheckConstraint(
-            "reason IN ('size', 'worn', 'damage', 'expired', 'lost')",
-            name=op.f("ck_movement_lines_exchangereason"),
         ),
         sa.CheckConstraint("qty BETWEEN 1 AND 10", name=op.f("ck_movement_lines_qty_within_limit")),
         sa.ForeignKeyConstraint(
@@ -835,27 +651,12 @@ def upgrade() -> None:
         sa.Column("movement_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("position", sa.Integer(), nullable=False),
-        sa.Column(
-            "kind",
-            sa.Enum(
-                "signature",
-                "photo",
-                name="mediakind",
-                native_enum=False,
-                create_constraint=True,
-                length=40,
-            ),
-            nullable=False,
-        ),
+        sa.Column("kind", sa.Enum("signature", "photo", name="mediakind"), nullable=False),
         sa.Column("line_id", sa.Uuid(), nullable=True),
         sa.Column("content_type", sa.Text(), nullable=True),
         sa.Column("sha256", sa.LargeBinary(), nullable=True),
         sa.Column("uploaded_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("waived_at", sa.DateTime(timezone=True), nullable=True),
-        sa.CheckConstraint("kind IN ('signature', 'photo')", name="mediakind"),
-        sa.CheckConstraint(
-            "kind IN ('signature', 'photo')", name=op.f("ck_movement_media_mediakind")
-        ),
         sa.CheckConstraint(
             "(uploaded_at IS NULL) = (sha256 IS NULL)",
             name=op.f("ck_movement_media_uploaded_has_hash"),
@@ -886,9 +687,6 @@ def upgrade() -> None:
                 "write_off",
                 "reversal",
                 name="stockentrytype",
-                native_enum=False,
-                create_constraint=True,
-                length=40,
             ),
             nullable=False,
         ),
@@ -905,14 +703,6 @@ def upgrade() -> None:
         sa.CheckConstraint(
             "(movement_id IS NOT NULL) = (entry_type IN ('movement', 'reversal'))",
             name=op.f("ck_stock_entries_movement_matches_entry_type"),
-        ),
-        sa.CheckConstraint(
-            "entry_type IN ('movement', 'goods_receipt', 'count', 'transfer', 'write_off', 'reversal')",
-            name="stockentrytype",
-        ),
-        sa.CheckConstraint(
-            "entry_type IN ('movement', 'goods_receipt', 'count', 'transfer', 'write_off', 'reversal')",
-            name=op.f("ck_stock_entries_stockentrytype"),
         ),
         sa.CheckConstraint("qty_after >= 0", name=op.f("ck_stock_entries_qty_after_not_negative")),
         sa.ForeignKeyConstraint(
@@ -958,14 +748,7 @@ def upgrade() -> None:
         sa.Column(
             "cause",
             sa.Enum(
-                "handed_in",
-                "consumable_replaced",
-                "administrator",
-                "erasure",
-                name="closurecause",
-                native_enum=False,
-                create_constraint=True,
-                length=40,
+                "handed_in", "consumable_replaced", "administrator", "erasure", name="closurecause"
             ),
             nullable=False,
         ),
@@ -973,14 +756,6 @@ def upgrade() -> None:
         sa.Column("operator_id", sa.Uuid(), nullable=False),
         sa.Column("reason", sa.Text(), nullable=True),
         sa.Column("closed_at", sa.DateTime(timezone=True), nullable=False),
-        sa.CheckConstraint(
-            "cause IN ('handed_in', 'consumable_replaced', 'administrator', 'erasure')",
-            name="closurecause",
-        ),
-        sa.CheckConstraint(
-            "cause IN ('handed_in', 'consumable_replaced', 'administrator', 'erasure')",
-            name=op.f("ck_assignment_closures_closurecause"),
-        ),
         sa.CheckConstraint("qty > 0", name=op.f("ck_assignment_closures_qty_positive")),
         sa.ForeignKeyConstraint(
             ["assignment_id"], ["assignments.id"], name=op.f("fk_assignment_closures_assignment_id")
@@ -1034,4 +809,19 @@ def downgrade() -> None:
     op.drop_table("operators")
     op.drop_table("items")
     op.drop_table("employees")
+    op.execute("DROP TYPE assignmentstatus")
+    op.execute("DROP TYPE closurecause")
+    op.execute("DROP TYPE deletionrequeststatus")
+    op.execute("DROP TYPE devicestatus")
+    op.execute("DROP TYPE exchangereason")
+    op.execute("DROP TYPE identmethod")
+    op.execute("DROP TYPE itemcategory")
+    op.execute("DROP TYPE language")
+    op.execute("DROP TYPE linedirection")
+    op.execute("DROP TYPE mediakind")
+    op.execute("DROP TYPE movementstatus")
+    op.execute("DROP TYPE movementtype")
+    op.execute("DROP TYPE operatorrole")
+    op.execute("DROP TYPE returncondition")
+    op.execute("DROP TYPE stockentrytype")
     op.execute("DROP FUNCTION fold_text")
