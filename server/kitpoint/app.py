@@ -5,9 +5,10 @@ from pathlib import Path
 from typing import Any
 
 from flask import Flask
-from sqlalchemy import make_url
 
 from kitpoint.api.error_handlers import register_error_handlers
+from kitpoint.api.transport_security import register_transport_security
+from kitpoint.database import build_database_config
 from kitpoint.discovery import import_submodules
 from kitpoint.extensions import db, jwt, limiter, mail, migrate
 from kitpoint.settings import Settings, load_settings
@@ -22,7 +23,7 @@ def create_app(settings: Settings | None = None, face_matcher: object | None = N
     """Build the application. `face_matcher` replaces the dlib matcher when it is given."""
     settings = settings or load_settings()
     app = Flask("kitpoint", static_folder=None)
-    app.config.update(build_flask_config(settings))
+    app.config.update(build_flask_config(settings) | build_database_config(settings))
     app.extensions["settings"] = settings
     if face_matcher is not None:
         app.extensions["face_matcher"] = face_matcher
@@ -35,7 +36,8 @@ def create_app(settings: Settings | None = None, face_matcher: object | None = N
     limiter.init_app(app)
     app.extensions["celery"] = create_celery(app, settings.redis_url)
 
-    register_sockets(app)
+    register_sockets(app, settings)
+    register_transport_security(app, settings)
     register_error_handlers(app)
     for module in import_submodules("kitpoint.routes") + import_submodules("kitpoint.cli"):
         app.register_blueprint(module.blueprint)
@@ -47,18 +49,6 @@ def build_flask_config(settings: Settings) -> dict[str, Any]:
     return {
         "SECRET_KEY": settings.secret_key.get_secret_value(),
         "PROVIDE_AUTOMATIC_OPTIONS": False,
-        "SQLALCHEMY_DATABASE_URI": make_url(settings.database_url).set(
-            drivername="postgresql+psycopg"
-        ),
-        "SQLALCHEMY_ENGINE_OPTIONS": {
-            "pool_size": settings.database_pool_size,
-            "max_overflow": 0,
-            "pool_timeout": 10,
-            "pool_pre_ping": True,
-            # Bound parameters hold names, which must not reach the log through an exception.
-            "hide_parameters": True,
-            "connect_args": {"connect_timeout": 3, "options": "-c timezone=UTC -c jit=off"},
-        },
         "JWT_ACCESS_TOKEN_EXPIRES": timedelta(seconds=settings.access_token_lifetime_seconds),
         # A refresh token is valid for as long as its row in `operator_sessions` exists.
         "JWT_REFRESH_TOKEN_EXPIRES": False,

@@ -17,6 +17,7 @@ def split_commas(value: Any) -> Any:
 
 
 CommaSeparated = BeforeValidator(split_commas)
+Sha256Fingerprint = Annotated[str, Field(pattern=r"^([0-9A-F]{2}:){31}[0-9A-F]{2}$")]
 
 
 class Settings(BaseSettings):
@@ -40,15 +41,15 @@ class Settings(BaseSettings):
     trusted_proxies: Annotated[list[IPvAnyNetwork], NoDecode, CommaSeparated] = []
 
     access_token_lifetime_seconds: int = Field(default=15 * 60, ge=1)
-    sign_in_limit_per_email: str = "5 per 15 minutes"
-    sign_in_limit_per_address: str = "300 per 15 minutes"
+    sign_in_limit_per_email: str = "10 per 15 minutes; 50 per day"
+    sign_in_limit_per_address: str = "600 per 15 minutes"
     max_sockets_per_worker: int = Field(default=250, ge=0)
 
     passkey_domain: str | None = None
     passkey_extra_origins: Annotated[list[str], NoDecode, CommaSeparated] = []
     apple_app_ids: Annotated[list[str], NoDecode, CommaSeparated] = []
-    android_package_name: str = "com.kitpoint"
-    android_certificate_fingerprints: Annotated[list[str], NoDecode, CommaSeparated] = []
+    android_package_name: str = "com.kitpoint.terminal"
+    android_certificate_fingerprints: Annotated[list[Sha256Fingerprint], NoDecode, CommaSeparated] = []
 
 
 def load_settings() -> Settings:

@@ -1,10 +1,12 @@
 """Maps every exception to `{code, message, details}`."""
 
 import logging
+import traceback
 from typing import Any
 
 import psycopg
 from flask import Flask, Response, jsonify, request
+from kombu.exceptions import OperationalError as BrokerError
 from pydantic.alias_generators import to_camel
 from sqlalchemy import exc
 from werkzeug.exceptions import HTTPException, RequestEntityTooLarge
@@ -22,6 +24,7 @@ def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(exc.IntegrityError, handle_integrity_error)
     for error_type in (exc.OperationalError, exc.InterfaceError, exc.TimeoutError):
         app.register_error_handler(error_type, handle_database_outage)
+    app.register_error_handler(BrokerError, handle_broker_outage)
     app.register_error_handler(Exception, handle_unexpected_error)
 
 
@@ -67,6 +70,17 @@ def handle_database_outage(error: exc.SQLAlchemyError) -> Response:
     return build_error_response(503, "service_unavailable", "The database is unavailable.")
 
 
+def handle_broker_outage(_error: BrokerError) -> Response:
+    logger.error("Task broker unavailable in %s", request.endpoint)
+    return build_error_response(503, "service_unavailable", "The task broker is unavailable.")
+
+
 def handle_unexpected_error(error: Exception) -> Response:
-    logger.error("Unhandled exception in %s", request.endpoint, exc_info=error)
+    if isinstance(error, exc.DBAPIError) and isinstance(error.orig, psycopg.Error):
+        # The full message quotes the failing row, so only its first line is logged.
+        stack = "".join(traceback.format_tb(error.__traceback__))
+        summary = error.orig.diag.message_primary or type(error.orig).__name__
+        logger.error("Database error in %s: %s\n%s", request.endpoint, summary, stack)
+    else:
+        logger.error("Unhandled exception in %s", request.endpoint, exc_info=error)
     return build_error_response(500, "internal_error", "The server failed to handle the request.")

@@ -5,13 +5,11 @@ import uuid
 from datetime import datetime
 from typing import Any
 
-from sqlalchemy import BigInteger, Computed, DateTime, Enum, MetaData, Text, text, true
+from sqlalchemy import Computed, DateTime, Enum, MetaData, Text, true
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import DeclarativeBase, Mapped, MappedColumn, mapped_column
 
 from kitpoint.clock import get_current_time
-
-CURRENT_TRANSACTION_ID = text("(pg_current_xact_id()::text::bigint)")
 
 
 class Base(DeclarativeBase):
@@ -32,9 +30,6 @@ class Base(DeclarativeBase):
         dict[str, Any]: JSONB(none_as_null=True),
         enum.StrEnum: Enum(
             enum.StrEnum,
-            native_enum=False,
-            create_constraint=True,
-            length=40,
             values_callable=lambda members: [member.value for member in members],
         ),
     }
@@ -42,20 +37,6 @@ class Base(DeclarativeBase):
 
 class UuidPrimaryKey:
     id: Mapped[uuid.UUID] = mapped_column(primary_key=True, default=uuid.uuid4, sort_order=-1)
-
-
-class ChangeTracked:
-    """Records the transaction that last wrote the row, for snapshot deltas.
-
-    `onupdate` does not apply to `ON CONFLICT DO UPDATE`: an upsert sets the column itself.
-    """
-
-    change_xid: Mapped[int] = mapped_column(
-        BigInteger,
-        server_default=CURRENT_TRANSACTION_ID,
-        onupdate=CURRENT_TRANSACTION_ID,
-        index=True,
-    )
 
 
 class Activatable:

@@ -4,13 +4,8 @@ from datetime import date
 from sqlalchemy import CheckConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from kitpoint.models.base import (
-    Activatable,
-    Base,
-    ChangeTracked,
-    UuidPrimaryKey,
-    create_search_column,
-)
+from kitpoint.models.base import Activatable, Base, UuidPrimaryKey, create_search_column
+from kitpoint.models.change_tracking import ChangeTracked
 
 ONE_SIZE = "One size"
 

@@ -9,6 +9,7 @@ from uuid import UUID
 from flask import current_app
 from flask_socketio import SocketIO
 
+from kitpoint.services.callers import Caller
 from kitpoint.transactions import run_after_commit
 
 type Resource = Literal[
@@ -33,6 +34,14 @@ def get_point_room(point_id: UUID) -> str:
 
 def get_device_room(device_id: UUID) -> str:
     return f"device:{device_id}"
+
+
+def list_subscribed_rooms(caller: Caller) -> list[str]:
+    """A device in any status subscribes: it must hear of its approval, and events hold no data."""
+    rooms = [ADMIN_ROOM] if caller.is_admin else []
+    if device := caller.device:
+        rooms += [SITE_ROOM, get_point_room(device.point_id), get_device_room(device.id)]
+    return rooms
 
 
 @dataclass(frozen=True)

@@ -7,7 +7,12 @@ import psycopg
 from psycopg import sql
 from sqlalchemy import text
 
+from kitpoint.database import get_default_host
 from kitpoint.extensions import db
+
+
+def connect_to_database(name):
+    return psycopg.connect(host=get_default_host(), dbname=name, autocommit=True)
 
 
 @contextmanager
@@ -15,7 +20,7 @@ def create_test_database():
     """Yield the URL of a new, empty database."""
     name = f"kitpoint_test_{uuid.uuid4().hex[:12]}"
     identifier = sql.Identifier(name)
-    with psycopg.connect(dbname="postgres", autocommit=True) as connection:
+    with connect_to_database("postgres") as connection:
         connection.execute(sql.SQL("CREATE DATABASE {}").format(identifier))
         connection.execute(
             sql.SQL("ALTER DATABASE {} SET synchronous_commit = off").format(identifier)
