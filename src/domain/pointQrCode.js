@@ -1,0 +1,10 @@
+const PREFIX = 'kitpoint:point:';
+
+export function buildPointQrText(pointCode) {
+  return PREFIX + pointCode;
+}
+
+/** Returns the point's code, or null for the text of any other QR code. */
+export function parsePointQrText(text) {
+  return (text.startsWith(PREFIX) && text.slice(PREFIX.length)) || null;
+}

@@ -1,0 +1,11 @@
+export function findStockRow(stock, itemId, size) {
+  return stock.find(row => row.itemId === itemId && row.size === size);
+}
+
+export function getStockQty(stock, itemId, size) {
+  return findStockRow(stock, itemId, size)?.qty ?? 0;
+}
+
+export function isLowStock({qty, minimumQty}) {
+  return Number.isInteger(minimumQty) && qty <= minimumQty;
+}

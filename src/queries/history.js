@@ -1,0 +1,46 @@
+import {useMutation, useQuery} from '@tanstack/react-query';
+import {useServices} from '../context/ServicesContext';
+import {getLocalQueryOptions, useLocalQuery} from './localQueries';
+import {usePages} from './serverQueries';
+import {useToday} from './today';
+
+/** Lists this device's movements, newest first. Days are 'YYYY-MM-DD' and every filter is optional. */
+export function useHistory({fromDay, toDay, type} = {}) {
+  const {history} = useServices();
+  const filters = {fromDay, toDay, type};
+  return usePages({
+    ...getLocalQueryOptions(['history', filters]),
+    fetchPage: cursor => history.listMovements(filters, cursor),
+  });
+}
+
+/** The data is {issue, return, exchange, total}. */
+export function useTodayCounts() {
+  const {history} = useServices();
+  const today = useToday();
+  return useLocalQuery(['counts', today], () => history.countMovements(today));
+}
+
+export function useLocalMovement(movementId) {
+  const {history} = useServices();
+  return useLocalQuery(['movement', movementId], () =>
+    history.getMovement(movementId),
+  );
+}
+
+export function useRetryMovement() {
+  return useMutation({mutationFn: useServices().movements.retry});
+}
+
+export function useMovementMediaUri(movementId, mediaId) {
+  const {history} = useServices();
+  const syncState = useLocalMovement(movementId).data?.syncState;
+  return useQuery({
+    // The local file is deleted once the movement is sent, so its URI is valid for one state only.
+    queryKey: ['movementMedia', movementId, mediaId, syncState],
+    queryFn: () => history.getMediaUri(movementId, mediaId),
+    enabled: Boolean(mediaId && syncState),
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+}

@@ -1,0 +1,75 @@
+import {deleteDraft, getDraft} from '../database/draftRepository';
+import {anonymiseMovements} from '../database/erasureRepository';
+import {updateMetadata} from '../database/metadataRepository';
+import {
+  requeueLostMovements,
+  saveFinalStatus,
+  saveRejection,
+} from '../database/outboxRepository';
+import {
+  deleteSnapshot,
+  writeSnapshotPage,
+} from '../database/snapshotRepository';
+import {toMovementOutcome} from './failures';
+
+async function writeMovementStatuses(sql, movements) {
+  for (const movement of movements) {
+    const outcome = toMovementOutcome(movement);
+    if (outcome.status === 'rejected') {
+      await saveRejection(sql, movement.id, outcome.error);
+    } else {
+      await saveFinalStatus(sql, movement.id, outcome);
+    }
+  }
+}
+
+async function deleteDraftOfEmployees(sql, employeeIds) {
+  const draft = (await getDraft(sql))?.draft;
+  if (!employeeIds.includes(draft?.employeeId)) {
+    return [];
+  }
+  await deleteDraft(sql, draft.id);
+  return [draft.id];
+}
+
+/**
+ * Writes all pages of one pass. It runs inside one transaction, so stock and movement
+ * statuses change together and a movement is never counted twice.
+ */
+export async function writeSnapshot(sql, pages, {clockOffsetMs}) {
+  const {serverId, cursor, device, point, organisation} =
+    pages[pages.length - 1];
+  const isFullFetch = pages[0].reset;
+  if (isFullFetch) {
+    await deleteSnapshot(sql);
+  }
+  await updateMetadata(sql, {
+    serverId,
+    cursor,
+    device,
+    point,
+    organisation,
+    clockOffsetMs,
+    snapshotAt: Date.now(),
+  });
+
+  let erasedRowCount = 0;
+  for (const page of pages) {
+    erasedRowCount += await writeSnapshotPage(sql, page);
+  }
+
+  const movements = pages.flatMap(page => page.movements);
+  await writeMovementStatuses(sql, movements);
+  if (isFullFetch) {
+    const storedIds = movements.map(movement => movement.id);
+    await requeueLostMovements(sql, device.id, storedIds);
+  }
+
+  const deletedEmployeeIds = pages.flatMap(page => page.deleted.employeeIds);
+  erasedRowCount += await anonymiseMovements(sql, deletedEmployeeIds);
+  return {
+    isFullFetch,
+    hasErasedData: erasedRowCount > 0,
+    deletedDraftIds: await deleteDraftOfEmployees(sql, deletedEmployeeIds),
+  };
+}
