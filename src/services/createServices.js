@@ -57,7 +57,12 @@ export function createServices(
   const session = createSession({...base, binding, drafts});
   const sync = createSync({...base, session, binding, connectSocket});
 
+  let isRunning = false;
+
   async function start() {
+    if (isRunning) {
+      return;
+    }
     store.dispatch(startupBegan());
     try {
       await preferences.load();
@@ -69,6 +74,7 @@ export function createServices(
         () => {},
       );
       await sync.start();
+      isRunning = true;
       store.dispatch(startupFinished());
     } catch (error) {
       console.error('Start-up failed', error);
@@ -77,6 +83,7 @@ export function createServices(
   }
 
   async function stop() {
+    isRunning = false;
     sync.stop();
     queryClient.clear();
     await storage.close();
