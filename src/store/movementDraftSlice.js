@@ -39,11 +39,6 @@ const movementDraftSlice = createSlice({
         draft.step = step;
       }
     },
-    recordActivity({draft}, {payload: timestampMs}) {
-      if (draft) {
-        draft.lastActivityAt = timestampMs;
-      }
-    },
   },
   selectors: {
     selectDraft: state => state.draft,
@@ -58,8 +53,6 @@ export const {
   removePhoto,
   setSignature,
   setStep,
-  recordActivity,
 } = movementDraftSlice.actions;
 export const {selectDraft} = movementDraftSlice.selectors;
-export const movementDraftReducer = movementDraftSlice.reducer;
-export default movementDraftReducer;
+export default movementDraftSlice.reducer;

@@ -1,0 +1,40 @@
+import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {QueryView, Screen, StateView} from '../../components';
+import {useServices} from '../../context/ServicesContext';
+import {useEmployeeEquipment} from '../../queries/roster';
+import {useToday} from '../../queries/today';
+import {selectTimeZone} from '../../store/deviceSlice';
+
+/**
+ * Calls `children` with the employee's Equipment (see domain/kit.js), or renders
+ * the loading, error or deleted state as a screen.
+ */
+export function EquipmentLoader({employeeId, onLeave, children}) {
+  const {t} = useTranslation('movement');
+  const {location} = useServices();
+  const query = useEmployeeEquipment(employeeId);
+  const calendar = {today: useToday(), timeZone: useSelector(selectTimeZone)};
+
+  // Confirm never waits for a fix, so one is fetched ahead of it.
+  useEffect(() => location.keepWarm(), [location]);
+
+  if (query.data) {
+    return children({...query.data, calendar});
+  }
+  return (
+    <Screen title={t('equipment.title')} onBack={onLeave}>
+      {query.data === null ? (
+        <StateView
+          icon="account-off-outline"
+          title={t('equipment.unknownTitle')}
+          message={t('equipment.unknownMessage')}
+          action={{label: t('common:back'), onPress: onLeave}}
+        />
+      ) : (
+        <QueryView query={query}>{() => null}</QueryView>
+      )}
+    </Screen>
+  );
+}

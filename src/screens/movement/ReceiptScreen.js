@@ -1,0 +1,145 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {useSelector} from 'react-redux';
+import {
+  Banner,
+  Button,
+  Column,
+  DetailGrid,
+  IconBadge,
+  QueryView,
+  Row,
+  Screen,
+  SuccessMotion,
+  SyncBadge,
+  Text,
+} from '../../components';
+import {MovementLinesCard} from '../../components/cards/MovementLinesCard';
+import {addDueDates} from '../../domain/movementDraft';
+import {getErrorMessage, useFormat} from '../../formatting';
+import {useLocalMovement, useMovementMediaUri} from '../../queries/history';
+import {usePointStock} from '../../queries/roster';
+import {selectIsOnline} from '../../store/syncSlice';
+import {spacing} from '../../theme';
+import {ActivityArea} from './ActivityArea';
+import {SignatureImage} from './SignatureImage';
+import {useIdleReset} from './useIdleReset';
+
+function SyncBanner({movement}) {
+  const {t} = useTranslation('movement');
+  const isOnline = useSelector(selectIsOnline);
+
+  if (movement.syncState === 'failed') {
+    const reason = getErrorMessage(movement.serverError, t);
+    return (
+      <Banner
+        tone="error"
+        icon="alert-circle-outline"
+        message={t('receipt.failed', {reason})}
+      />
+    );
+  }
+  return !isOnline && movement.syncState !== 'sent' ? (
+    <Banner icon="cloud-off-outline" message={t('receipt.offline')} />
+  ) : null;
+}
+
+function ReceiptDetails({movement}) {
+  const {t} = useTranslation('movement');
+  const format = useFormat();
+  const items = usePointStock().data?.items ?? [];
+  const {data: signatureUri} = useMovementMediaUri(
+    movement.id,
+    movement.signatureId,
+  );
+  const {handedOverAt} = movement;
+  const lines = addDueDates(movement.lines, {
+    items,
+    handedOverAt,
+    timeZone: format.timeZone,
+  });
+
+  return (
+    <>
+      <Column gap="xs" style={styles.heading}>
+        <SuccessMotion style={styles.mark}>
+          <IconBadge icon="check-bold" tone="success" size={96} />
+        </SuccessMotion>
+        <Text variant="display" align="center" role="heading">
+          {t(`receipt.titles.${movement.type}`)}
+        </Text>
+        <Text color="secondary" align="center">
+          {movement.employeeName ?? t('common:deletedEmployee')}
+        </Text>
+      </Column>
+      <SyncBanner movement={movement} />
+      <MovementLinesCard lines={lines}>
+        <DetailGrid
+          items={[
+            {
+              label: t('receipt.time'),
+              value: format.formatDateTime(handedOverAt),
+            },
+            {label: t('receipt.point'), value: movement.pointName},
+            {
+              label: t('receipt.sync'),
+              value: <SyncBadge state={movement.syncState} />,
+            },
+            signatureUri && {
+              label: t('steps.signature'),
+              value: <SignatureImage uri={signatureUri} height={56} />,
+            },
+          ]}
+        />
+        <Text variant="caption" color="secondary" selectable>
+          {t('receipt.movementId', {id: movement.id})}
+        </Text>
+      </MovementLinesCard>
+    </>
+  );
+}
+
+export function ReceiptScreen({navigation, route}) {
+  const {movementId, identification} = route.params;
+  const {t} = useTranslation('movement');
+  const query = useLocalMovement(movementId);
+  const recordActivity = useIdleReset();
+
+  const footer = (
+    <Row gap="sm" align="stretch">
+      <Button
+        variant="secondary"
+        label={t('receipt.sameEmployee')}
+        disabled={!query.data}
+        style={styles.button}
+        onPress={() =>
+          navigation.replace('EmployeeEquipment', {
+            employeeId: query.data.employeeId,
+            identification,
+          })
+        }
+      />
+      <Button
+        label={t('common:next')}
+        style={styles.button}
+        onPress={() => navigation.popTo('Tabs', {screen: 'Home'})}
+      />
+    </Row>
+  );
+
+  return (
+    <ActivityArea onActivity={recordActivity}>
+      <Screen leading="none" footer={footer}>
+        <QueryView query={query}>
+          {movement => movement && <ReceiptDetails movement={movement} />}
+        </QueryView>
+      </Screen>
+    </ActivityArea>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {paddingTop: spacing.xl},
+  mark: {alignSelf: 'center', marginBottom: spacing.sm},
+  button: {flex: 1},
+});

@@ -1,0 +1,85 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {useDispatch} from 'react-redux';
+import {Banner, Card, Grid, Text} from '../../../components';
+import {MovementLinesCard} from '../../../components/cards/MovementLinesCard';
+import {usePlatform} from '../../../context/ServicesContext';
+import {buildMovementInput, describeLines} from '../../../domain/movementDraft';
+import {getSignatureUri} from '../../../domain/signature';
+import {getErrorMessage} from '../../../formatting';
+import {useConfirmMovement} from '../../../queries/movementRecording';
+import {closeDraft} from '../../../store/movementDraftSlice';
+import {EmployeeCard} from '../EmployeeCard';
+import {SignatureImage} from '../SignatureImage';
+import {PhotoTile} from './PhotoTiles';
+import {WizardScreen} from './WizardScreen';
+
+export function ReviewStep({wizard}) {
+  const {t} = useTranslation('movement');
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const {haptics} = usePlatform();
+  const confirmMovement = useConfirmMovement();
+  const {draft, equipment} = wizard;
+  const isSaving = confirmMovement.isPending || confirmMovement.isSuccess;
+
+  function showReceipt(movementId) {
+    haptics.notifySuccess();
+    // Going back from the receipt must lead Home, not into the finished wizard.
+    const [tabsRoute] = navigation.getState().routes;
+    const params = {movementId, identification: draft.identification};
+    navigation.reset({
+      index: 1,
+      routes: [tabsRoute, {name: 'Receipt', params}],
+    });
+    dispatch(closeDraft());
+  }
+
+  return (
+    <WizardScreen
+      wizard={wizard}
+      // The movement being saved already counts against the stock.
+      problem={isSaving ? null : wizard.problem}
+      secondaryAction={{disabled: isSaving}}
+      primaryAction={{
+        label: t('review.confirm'),
+        loading: isSaving,
+        onPress: () =>
+          confirmMovement.mutate(buildMovementInput(draft), {
+            onSuccess: showReceipt,
+          }),
+      }}
+      header={
+        confirmMovement.error && (
+          <Banner
+            tone="error"
+            icon="alert-circle-outline"
+            message={t('review.notSaved', {
+              reason: getErrorMessage(confirmMovement.error, t),
+            })}
+          />
+        )
+      }>
+      <EmployeeCard
+        employee={equipment.employee}
+        identification={draft.identification}
+      />
+      <MovementLinesCard lines={describeLines(draft.lines, equipment)} />
+      {draft.photos.length > 0 && (
+        <Card title={t('steps.photos')}>
+          <Grid columns={4}>
+            {draft.photos.map((photo, index) => (
+              <PhotoTile key={photo.id} photo={photo} number={index + 1} />
+            ))}
+          </Grid>
+        </Card>
+      )}
+      <Card title={t('steps.signature')}>
+        <Text variant="caption" color="secondary">
+          {draft.signature.declaration}
+        </Text>
+        <SignatureImage uri={getSignatureUri(draft.signature)} height={112} />
+      </Card>
+    </WizardScreen>
+  );
+}

@@ -1,0 +1,113 @@
+import {useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+import {Text} from '../../../components';
+import {MovementLinesCard} from '../../../components/cards/MovementLinesCard';
+import {SignatureField} from '../../../components/inputs/SignatureField';
+import {describeLines, getDeclaration} from '../../../domain/movementDraft';
+import {getSignatureUri, isSignatureComplete} from '../../../domain/signature';
+import {getFirstName, joinParts} from '../../../formatting';
+import {selectOrganisation} from '../../../store/deviceSlice';
+import {setSignature} from '../../../store/movementDraftSlice';
+import {spacing} from '../../../theme';
+import {WizardScreen} from './WizardScreen';
+
+const MIN_PAD_HEIGHT = 176;
+// Everything on the step but the lines, and the height of one line with its icon.
+const FIXED_CONTENT_HEIGHT = 580;
+const ROOMY_LINE_HEIGHT = 64;
+
+export function SignatureStep({wizard}) {
+  const {t} = useTranslation('movement');
+  const dispatch = useDispatch();
+  const {width, height} = useWindowDimensions();
+  const {draft, equipment} = wizard;
+  const {name, badgeNo} = equipment.employee;
+  const organisation = useSelector(selectOrganisation);
+  const declaration =
+    draft.signature?.declaration ?? getDeclaration(organisation, draft.type);
+  const fieldRef = useRef(null);
+  const [error, setError] = useState(null);
+
+  const isLandscape = width > height;
+  const isDense =
+    FIXED_CONTENT_HEIGHT + draft.lines.length * ROOMY_LINE_HEIGHT > height;
+
+  function clearSignature() {
+    fieldRef.current.clear();
+    dispatch(setSignature(null));
+    setError(null);
+  }
+
+  async function acceptSignature() {
+    try {
+      const signature = draft.signature ?? (await fieldRef.current.read());
+      if (!isSignatureComplete(signature)) {
+        setError(
+          signature.pointCount > 0
+            ? t('signature.tooShort')
+            : t('problems.signatureRequired'),
+        );
+        return;
+      }
+      dispatch(setSignature({...signature, declaration}));
+      wizard.goNext();
+    } catch {
+      setError(t('signature.readFailed'));
+    }
+  }
+
+  function handleStrokeBegin() {
+    setError(null);
+    wizard.recordActivity();
+  }
+
+  return (
+    <WizardScreen
+      wizard={wizard}
+      scroll={false}
+      width={isLandscape ? 'wide' : 'column'}
+      problem={null}
+      secondaryAction={{label: t('signature.clear'), onPress: clearSignature}}
+      primaryAction={{label: t('signature.accept'), onPress: acceptSignature}}>
+      <View style={[styles.content, isLandscape && styles.landscapeContent]}>
+        {/* Only the text scrolls: a scrolling ancestor would take the pad's strokes. */}
+        <ScrollView
+          persistentScrollbar
+          tabIndex={0}
+          style={isLandscape ? styles.landscapeTerms : styles.terms}
+          contentContainerStyle={styles.termsContent}>
+          <Text variant={isDense ? 'heading' : 'title'} role="heading">
+            {t('signature.heading', {name: getFirstName(name)})}
+          </Text>
+          <MovementLinesCard
+            lines={describeLines(draft.lines, equipment)}
+            isDense={isDense}
+          />
+          <Text variant="caption" color="secondary">
+            {declaration}
+          </Text>
+        </ScrollView>
+        <SignatureField
+          ref={fieldRef}
+          caption={joinParts(name, t('common:badgeNamed', {badgeNo}))}
+          error={error}
+          acceptedUri={draft.signature && getSignatureUri(draft.signature)}
+          onBegin={handleStrokeBegin}
+          style={isLandscape ? styles.landscapePad : styles.pad}
+        />
+      </View>
+    </WizardScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {flex: 1, gap: spacing.sm, paddingBottom: spacing.md},
+  landscapeContent: {flexDirection: 'row', gap: spacing.lg},
+  terms: {flexGrow: 0, flexShrink: 1},
+  landscapeTerms: {flex: 2},
+  termsContent: {gap: spacing.sm},
+  pad: {minHeight: MIN_PAD_HEIGHT},
+  landscapePad: {flex: 3},
+});
