@@ -1,9 +1,11 @@
+export {AppMark} from './basics/AppMark';
 export {Avatar} from './basics/Avatar';
 export {Icon} from './basics/Icon';
 export {
   CATEGORY_ICONS,
   CategoryIcon,
   IconBadge,
+  MOVEMENT_TYPE_BADGES,
   MovementTypeIcon,
 } from './basics/IconBadge';
 export {Spinner} from './basics/Spinner';
@@ -53,6 +55,7 @@ export {Screen} from './layout/Screen';
 export {ScreenHeader} from './layout/ScreenHeader';
 export {SectionHeader} from './layout/SectionHeader';
 export {TwoPane, useDetailSelection} from './layout/TwoPane';
+export {TabBarEdgeContext} from './layout/useScreenInsets';
 export {CardList, GroupedRow} from './lists/CardList';
 export {ListRow, SelectionMark} from './lists/ListRow';
 export {ListScreen} from './lists/ListScreen';

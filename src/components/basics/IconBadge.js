@@ -15,7 +15,7 @@ export const CATEGORY_ICONS = {
   other: 'shield-outline',
 };
 
-const MOVEMENT_TYPE_BADGES = {
+export const MOVEMENT_TYPE_BADGES = {
   issue: {icon: 'tray-arrow-up', tone: 'primary'},
   return: {icon: 'tray-arrow-down', tone: 'success'},
   exchange: {icon: 'swap-horizontal', tone: 'exchange'},

@@ -8,13 +8,14 @@ export function Text({
   variant = 'body',
   color = 'default',
   align,
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
   style,
   ...textProps
 }) {
   const theme = useAppTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[
         theme.fonts[variant],
         {color: getForegroundColor(theme, color), textAlign: align},

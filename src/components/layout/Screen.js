@@ -1,5 +1,4 @@
 import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {
   contentWidths,
@@ -9,6 +8,7 @@ import {
 } from '../../theme';
 import {ScreenHeader} from './ScreenHeader';
 import {useRefreshControl} from './useRefreshControl';
+import {useScreenInsets} from './useScreenInsets';
 
 /**
  * The scaffold of a screen: safe areas, keyboard avoidance, header, body and pinned action bar.
@@ -30,7 +30,7 @@ export function Screen({
   style,
 }) {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const insets = useScreenInsets();
   const isWide = useIsWide();
   const refreshControl = useRefreshControl(onRefresh);
 
