@@ -1,5 +1,5 @@
 import {getSyncState} from '../domain/syncState';
-import {IS_FOR_CURRENT_SERVER} from './sqlFragments';
+import {IS_FOR_CURRENT_SERVER, SELECT_FAILED_IDS} from './sqlFragments';
 
 const PAGE_SIZE = 50;
 
@@ -46,11 +46,13 @@ export async function getLocalMovement(sql, movementId) {
 }
 
 /** Returns {items, nextCursor}, newest first. */
-export async function listLocalMovements(sql, {startMs, endMs, type}, cursor) {
+export async function listLocalMovements(sql, filters, cursor) {
+  const {startMs, endMs, type, onlyFailed} = filters;
   const before = cursor ?? {handedOverAt: endMs, sequence: 0};
   const rows = await sql.selectAll(
     `${SELECT_MOVEMENTS}
        AND handed_over_at >= ? AND (handed_over_at, sequence) < (?, ?) AND type = coalesce(?, type)
+       ${onlyFailed ? `AND id IN (${SELECT_FAILED_IDS})` : ''}
      ORDER BY handed_over_at DESC, sequence DESC LIMIT ?`,
     [
       startMs,

@@ -1,5 +1,9 @@
 import {getHandoverTime} from '../domain/clock';
-import {IN_JSON_ARRAY, IS_FOR_CURRENT_SERVER} from './sqlFragments';
+import {
+  IN_JSON_ARRAY,
+  IS_FOR_CURRENT_SERVER,
+  SELECT_FAILED_IDS,
+} from './sqlFragments';
 
 export async function hasMovement(sql, movementId) {
   const row = await sql.selectOne('SELECT 1 FROM movements WHERE id = ?', [
@@ -117,20 +121,13 @@ export async function listOverlayMovements(sql, deviceId) {
 /** A movement is pending while the device has anything left to send for it. */
 export function getOutboxCounts(sql) {
   return sql.selectOne(
-    `WITH movement_uploads AS (
-       SELECT movement_id, uploads.server_error
-       FROM uploads CROSS JOIN movements ON movements.id = movement_id
-       WHERE ${IS_FOR_CURRENT_SERVER} AND server_status IS NOT NULL
-     )
-     SELECT
+    `SELECT
        (SELECT count(*) FROM (
          SELECT id FROM movements WHERE ${IS_FOR_CURRENT_SERVER} AND request_state <> 'answered'
-         UNION SELECT movement_id FROM movement_uploads WHERE server_error IS NULL
+         UNION
+         SELECT movement_id FROM uploads CROSS JOIN movements ON movements.id = movement_id
+         WHERE ${IS_FOR_CURRENT_SERVER} AND server_status IS NOT NULL AND uploads.server_error IS NULL
        )) AS pendingCount,
-       (SELECT count(*) FROM (
-         SELECT id FROM movements
-         WHERE ${IS_FOR_CURRENT_SERVER} AND server_error IS NOT NULL AND server_status IS NOT 'dismissed'
-         UNION SELECT movement_id FROM movement_uploads WHERE server_error IS NOT NULL
-       )) AS failedCount`,
+       (SELECT count(*) FROM (${SELECT_FAILED_IDS})) AS failedCount`,
   );
 }

@@ -5,9 +5,9 @@ import {usePages} from './serverQueries';
 import {useToday} from './today';
 
 /** Lists this device's movements, newest first. Days are 'YYYY-MM-DD' and every filter is optional. */
-export function useHistory({fromDay, toDay, type} = {}) {
+export function useHistory({fromDay, toDay, type, onlyFailed} = {}) {
   const {history} = useServices();
-  const filters = {fromDay, toDay, type};
+  const filters = {fromDay, toDay, type, onlyFailed};
   return usePages({
     ...getLocalQueryOptions(['history', filters]),
     fetchPage: cursor => history.listMovements(filters, cursor),

@@ -103,7 +103,11 @@ export function useShareDownload() {
   return useMutation({
     mutationFn: async ({path, query, fileName, mimeType}) => {
       const uri = await api.downloadFile({path, query, fileName});
-      await platform.share.shareFile({uri, fileName, mimeType});
+      try {
+        await platform.share.shareFile({uri, fileName, mimeType});
+      } finally {
+        await platform.files.discardTemporary(uri);
+      }
     },
   });
 }

@@ -12,8 +12,8 @@ export function createHistory({platform: {files}, store, storage, api}) {
     return getDayRange(fromDay, toDay, selectTimeZone(store.getState()));
   }
 
-  function listMovements({fromDay, toDay, type} = {}, cursor) {
-    const filters = {...getRange(fromDay, toDay), type};
+  function listMovements({fromDay, toDay, type, onlyFailed} = {}, cursor) {
+    const filters = {...getRange(fromDay, toDay), type, onlyFailed};
     return storage.read(sql => listLocalMovements(sql, filters, cursor));
   }
 
