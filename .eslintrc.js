@@ -4,6 +4,7 @@ const LAYERS = [
   'screens',
   'components',
   'queries',
+  'services',
   'store',
   'sync',
   'api',
@@ -40,7 +41,10 @@ module.exports = {
   plugins: ['import'],
   env: {es2022: true},
   ignorePatterns: ['server/', 'build/', '.data/', 'screenshots/'],
-  settings: {'import/ignore': ['node_modules']},
+  settings: {
+    'import/ignore': ['node_modules'],
+    'import/resolver': {node: {extensions: ['.js', '.ios.js', '.json']}},
+  },
   rules: {
     'no-undef': 'error',
     'no-unused-vars': ['error', {ignoreRestSiblings: true}],

@@ -48,7 +48,7 @@ function writeSampleFaces(stack) {
   ]);
 }
 
-/** Fills a migrated database with the demo site, unless it has operators. */
+/** Fills a migrated database with the demo site, unless it is there already. */
 function seedDemoSite(stack) {
   runServerCommand(stack, 'python', [
     path.join(ROOT_DIRECTORY, 'dev/seed/seed_demo_site.py'),

@@ -1,4 +1,3 @@
-import {execFileSync} from 'node:child_process';
 import {cpSync, mkdirSync, rmSync} from 'node:fs';
 import logins from '../../dev/seed/logins.json';
 import {
@@ -46,7 +45,7 @@ function buildTemplate(site) {
   }
 }
 
-/** Replaces the running server's database, media and Valkey data with `site`. */
+/** Replaces the running server's database and media with `site`. */
 export function resetSite(site) {
   const templateStack = getTemplateStack(site);
   if (!hasDatabase(templateStack.databaseName)) {
@@ -57,15 +56,6 @@ export function resetSite(site) {
   rmSync(stack.env.MEDIA_DIRECTORY, {recursive: true, force: true});
   cpSync(templateStack.env.MEDIA_DIRECTORY, stack.env.MEDIA_DIRECTORY, {
     recursive: true,
-  });
-  clearRateLimits();
-}
-
-function clearRateLimits() {
-  const script =
-    "for _, key in ipairs(redis.call('KEYS', 'LIMITS*')) do redis.call('DEL', key) end";
-  execFileSync('valkey-cli', ['-p', stack.ports.valkey, 'EVAL', script, '0'], {
-    env: {...process.env, ...stack.env},
   });
 }
 
