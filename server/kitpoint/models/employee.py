@@ -22,7 +22,8 @@ class Employee(UuidPrimaryKey, Activatable, ChangeTracked, Base):
             name="identified_until_deleted",
         ),
         CheckConstraint(
-            "deleted_at IS NULL OR (num_nonnulls(badge_no, name, face_consent_at) = 0 AND NOT active)",
+            "deleted_at IS NULL"
+            " OR (num_nonnulls(badge_no, name, face_consent_at) = 0 AND NOT active)",
             name="anonymous_once_deleted",
         ),
         Index("ix_employees_search_text", "search_text", "id"),

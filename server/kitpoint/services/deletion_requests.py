@@ -12,7 +12,7 @@ from kitpoint.models.employee import Employee
 from kitpoint.models.operator import Operator
 from kitpoint.schemas.deletion_requests import DeletionRequestListQuery
 from kitpoint.services.audit import record_audit_entry
-from kitpoint.services.employees import lock_employee
+from kitpoint.services.employees import lock_editable_employee
 from kitpoint.services.live_updates import publish_change
 from kitpoint.services.paging import PageResult, paginate
 from kitpoint.services.records import get_record
@@ -39,7 +39,7 @@ def list_deletion_requests(query: DeletionRequestListQuery) -> PageResult[Deleti
 
 def record_deletion_request(actor: Operator, employee_id: UUID) -> DeletionRequest:
     """Return the employee's open request, which is created if there is none."""
-    employee = lock_employee(employee_id)
+    employee = lock_editable_employee(employee_id)
     request = db.session.scalar(select(DeletionRequest).filter_by(employee_id=employee.id))
     if request is None:
         request = DeletionRequest(employee=employee, recorded_by=actor)

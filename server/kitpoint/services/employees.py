@@ -27,7 +27,10 @@ from kitpoint.services.search import build_search_filter
 
 def build_employee_conditions(filters: EmployeeFilters) -> list[ColumnElement[bool]]:
     """Return the conditions of the list and the export. Erased employees are in neither."""
-    conditions = [Employee.deleted_at.is_(None), build_search_filter(filters.q, Employee.search_text)]
+    conditions = [
+        Employee.deleted_at.is_(None),
+        build_search_filter(filters.q, Employee.search_text),
+    ]
     if filters.active is not None:
         conditions.append(Employee.active == filters.active)
     if filters.has_face is not None:
@@ -66,13 +69,13 @@ def create_employee(actor: Operator, body: EmployeeCreate) -> Employee:
 
 
 def update_employee(actor: Operator, employee_id: UUID, body: EmployeeUpdate) -> Employee:
-    employee = lock_employee(employee_id)
+    employee = lock_editable_employee(employee_id)
     record_update(actor, "employee", employee.id, apply_changes(employee, body.get_changes()))
     publish_change("employees")
     return employee
 
 
-def lock_employee(employee_id: UUID) -> Employee:
+def lock_editable_employee(employee_id: UUID) -> Employee:
     """Lock the row for a change, which must never put personal data back after an erasure."""
     employee = get_record(Employee, employee_id, for_update=True)
     if employee.deleted_at is not None:

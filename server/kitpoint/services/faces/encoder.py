@@ -65,7 +65,12 @@ def encode_largest_face(photo: Image.Image) -> DetectedFace | None:
     padding = round((right - left) * CROP_PADDING)
     crop_left, crop_top = max(left - padding, 0), max(top - padding, 0)
     portrait = photo.crop(
-        (crop_left, crop_top, min(right + padding, photo.width), min(bottom + padding, photo.height))
+        (
+            crop_left,
+            crop_top,
+            min(right + padding, photo.width),
+            min(bottom + padding, photo.height),
+        )
     )
     box_in_portrait = (left - crop_left, top - crop_top, right - crop_left, bottom - crop_top)
     return DetectedFace(_compute_embedding(portrait, box_in_portrait), portrait, len(boxes))

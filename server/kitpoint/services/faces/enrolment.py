@@ -11,7 +11,7 @@ from kitpoint.models.operator import Operator
 from kitpoint.schemas.employees import EmployeeResponse
 from kitpoint.schemas.faces import FaceEnrolmentResponse
 from kitpoint.services.audit import record_audit_entry
-from kitpoint.services.employees import lock_employee
+from kitpoint.services.employees import lock_editable_employee
 from kitpoint.services.faces.consent import record_consent
 from kitpoint.services.faces.encoder import DetectedFace, encode_largest_face
 from kitpoint.services.faces.images import encode_reference_photo, encode_signature, read_photo
@@ -42,7 +42,7 @@ def enrol_face(
     template = embeddings.mean(axis=0)
     similar_employees = describe_matches(match_embedding(template, excluded_id=employee_id))
 
-    employee = lock_employee(employee_id)
+    employee = lock_editable_employee(employee_id)
     if not employee.active:
         raise ConflictError("enrolment_needs_active_employee", "The employee is inactive.")
     record_consent(employee, consent_text, signature_png, operator)

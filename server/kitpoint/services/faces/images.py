@@ -2,12 +2,13 @@
 
 import base64
 import io
+import struct
 
 from PIL import Image, ImageOps
 
 from kitpoint.errors import UnprocessableError
 from kitpoint.services.faces.encoder import decode_photo
-from kitpoint.services.media import open_image, verify_image
+from kitpoint.services.media import IMAGE_DECODING_ERRORS, InvalidImageError, open_image
 
 REFERENCE_PHOTO_SIZE = (320, 320)
 MAX_SIGNATURE_SIZE = (1000, 1000)
@@ -17,9 +18,9 @@ def read_photo(data: bytes) -> Image.Image:
     image = open_image(data)
     try:
         return decode_photo(image)
-    # Pillow reports damaged pixel data and damaged EXIF data with any of these.
-    except (OSError, SyntaxError, TypeError, ValueError) as error:
-        raise UnprocessableError("invalid_image", "The image cannot be decoded.") from error
+    # Damaged EXIF data raises the last two.
+    except (*IMAGE_DECODING_ERRORS, TypeError, struct.error):
+        raise InvalidImageError from None
 
 
 def encode_reference_photo(portrait: Image.Image) -> bytes:
@@ -28,8 +29,10 @@ def encode_reference_photo(portrait: Image.Image) -> bytes:
 
 def encode_signature(data: bytes) -> bytes:
     """Return the signature as a greyscale PNG on white, or refuse an image without strokes."""
-    verify_image(data)
-    strokes = open_image(data).convert("LA")
+    try:
+        strokes = open_image(data).convert("LA")
+    except IMAGE_DECODING_ERRORS:
+        raise InvalidImageError from None
     strokes.thumbnail(MAX_SIGNATURE_SIZE)
     signature = Image.new("L", strokes.size, "white")
     signature.paste(strokes, mask=strokes)

@@ -1,0 +1,41 @@
+import csv
+import io
+from collections.abc import Iterator
+
+import charset_normalizer
+
+from kitpoint.services.formula_escaping import unescape_formula
+from kitpoint.services.imports.problems import (
+    ImportProblem,
+    ImportProblemError,
+    build_unreadable_file_error,
+)
+from kitpoint.services.imports.sheets import Sheet, SheetRow
+
+# Without this list, short Windows-1252 files are mistaken for other alphabets.
+ENCODINGS = ["utf_8", "utf_16", "cp1252"]
+DELIMITERS = ",;\t|"
+
+
+def read_csv_sheets(data: bytes) -> list[Sheet]:
+    """Return one reading of the file per delimiter; the header row decides which is right."""
+    match = charset_normalizer.from_bytes(data, cp_isolation=ENCODINGS).best()
+    if match is None:
+        raise build_unreadable_file_error("file is not text in UTF-8, UTF-16 or Windows-1252")
+    text = str(match)
+    return [Sheet(None, _read_rows(text, delimiter)) for delimiter in DELIMITERS]
+
+
+def _read_rows(text: str, delimiter: str) -> Iterator[SheetRow]:
+    # Without `strict`, an unclosed quote silently merges all later rows into one cell.
+    reader = csv.reader(
+        io.StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True, strict=True
+    )
+    line = 1
+    try:
+        for cells in reader:
+            yield SheetRow(line, [unescape_formula(cell) for cell in cells])
+            line = reader.line_num + 1
+    except csv.Error as error:
+        problem = ImportProblem("malformed_row", f"line {line} is not valid CSV: {error}", line)
+        raise ImportProblemError(problem) from error
