@@ -4,7 +4,15 @@ from pathlib import Path
 from typing import Annotated, Any
 
 from flask import current_app
-from pydantic import BeforeValidator, Field, IPvAnyNetwork, SecretStr, ValidationError
+from limits import parse_many
+from pydantic import (
+    AfterValidator,
+    BeforeValidator,
+    Field,
+    IPvAnyNetwork,
+    SecretStr,
+    ValidationError,
+)
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 MIN_SECRET_KEY_LENGTH = 32
@@ -16,6 +24,19 @@ def split_commas(value: Any) -> Any:
     return value
 
 
+def check_secret_length(secret: SecretStr) -> SecretStr:
+    if len(secret) < MIN_SECRET_KEY_LENGTH:
+        raise ValueError(f"must have at least {MIN_SECRET_KEY_LENGTH} characters")
+    return secret
+
+
+def check_rate_limit(value: str) -> str:
+    # Flask-Limiter would log a malformed limit and then apply none.
+    parse_many(value)
+    return value
+
+
+RateLimit = Annotated[str, AfterValidator(check_rate_limit)]
 CommaSeparated = BeforeValidator(split_commas)
 Sha256Fingerprint = Annotated[str, Field(pattern=r"^([0-9A-F]{2}:){31}[0-9A-F]{2}$")]
 
@@ -23,7 +44,7 @@ Sha256Fingerprint = Annotated[str, Field(pattern=r"^([0-9A-F]{2}:){31}[0-9A-F]{2
 class Settings(BaseSettings):
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
-    secret_key: SecretStr = Field(min_length=MIN_SECRET_KEY_LENGTH)
+    secret_key: Annotated[SecretStr, AfterValidator(check_secret_length)]
     database_url: str = Field(pattern=r"^postgres(ql)?://", repr=False)
     database_pool_size: int = Field(default=10, ge=1)
     redis_url: str = Field(default="redis://localhost:6379/0", repr=False)
@@ -41,15 +62,17 @@ class Settings(BaseSettings):
     trusted_proxies: Annotated[list[IPvAnyNetwork], NoDecode, CommaSeparated] = []
 
     access_token_lifetime_seconds: int = Field(default=15 * 60, ge=1)
-    sign_in_limit_per_email: str = "10 per 15 minutes; 50 per day"
-    sign_in_limit_per_address: str = "600 per 15 minutes"
+    sign_in_limit_per_email: RateLimit = "10 per 15 minutes; 50 per day"
+    sign_in_limit_per_address: RateLimit = "600 per 15 minutes"
     max_sockets_per_worker: int = Field(default=250, ge=0)
 
     passkey_domain: str | None = None
     passkey_extra_origins: Annotated[list[str], NoDecode, CommaSeparated] = []
     apple_app_ids: Annotated[list[str], NoDecode, CommaSeparated] = []
     android_package_name: str = "com.kitpoint.terminal"
-    android_certificate_fingerprints: Annotated[list[Sha256Fingerprint], NoDecode, CommaSeparated] = []
+    android_certificate_fingerprints: Annotated[
+        list[Sha256Fingerprint], NoDecode, CommaSeparated
+    ] = []
 
 
 def load_settings() -> Settings:

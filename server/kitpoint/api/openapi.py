@@ -66,7 +66,9 @@ def build_schemas(operations: list[Operation]) -> tuple[References, Json]:
         models += [(model, "validation") for model in operation.input_models.values()]
         if operation.response_model:
             models.append((operation.response_model, "serialization"))
-    references, definitions = models_json_schema(models, ref_template="#/components/schemas/{model}")
+    references, definitions = models_json_schema(
+        models, ref_template="#/components/schemas/{model}"
+    )
     return references, definitions["$defs"]
 
 

@@ -10,7 +10,9 @@ from kitpoint.settings import get_settings
 
 def check_address_limit() -> None:
     """Count this request against the route's limit for the client's address."""
-    with limiter.shared_limit(get_settings().sign_in_limit_per_address, scope=str(request.endpoint)):
+    with limiter.shared_limit(
+        get_settings().sign_in_limit_per_address, scope=str(request.endpoint)
+    ):
         return
 
 

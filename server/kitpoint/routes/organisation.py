@@ -2,8 +2,14 @@ from flask import Blueprint
 
 from kitpoint.api.access import Access
 from kitpoint.api.routing import route
-from kitpoint.schemas.organisation import OrganisationResponse, OrganisationUpdate
-from kitpoint.services import organisation
+from kitpoint.schemas.organisation import (
+    OrganisationResponse,
+    OrganisationUpdate,
+    SiteCountsResponse,
+    TimeZonesResponse,
+    list_time_zones,
+)
+from kitpoint.services import organisation, site_counts
 from kitpoint.services.callers import Caller
 
 blueprint = Blueprint("organisation", __name__)
@@ -20,3 +26,13 @@ def update_organisation(body: OrganisationUpdate, caller: Caller) -> Organisatio
     return OrganisationResponse.model_validate(
         organisation.update_organisation(caller.operator, body)
     )
+
+
+@route(blueprint, "GET", "/organisation/time-zones", Access.ADMIN)
+def get_time_zones() -> TimeZonesResponse:
+    return TimeZonesResponse(names=list_time_zones())
+
+
+@route(blueprint, "GET", "/organisation/counts", Access.ADMIN)
+def get_site_counts() -> SiteCountsResponse:
+    return site_counts.count_site_records()

@@ -1,3 +1,4 @@
+import re
 from functools import cache
 from typing import Annotated
 from uuid import UUID
@@ -9,13 +10,15 @@ from pydantic_core import PydanticCustomError
 from kitpoint.models.organisation import Language
 from kitpoint.schemas.base import Code, LongText, Name, PatchSchema, Schema, omittable
 
-# Entries of the tz database that are not IANA zones, and that a phone's Intl rejects.
-PSEUDO_TIME_ZONES = {"Factory", "localtime", "posixrules"}
+# The tz database also holds legacy names such as "EST" and "Factory", which a phone may not know.
+TIME_ZONE_NAME = re.compile(
+    r"UTC|(Africa|America|Antarctica|Arctic|Asia|Atlantic|Australia|Europe|Indian|Pacific)/.+"
+)
 
 
 @cache
 def list_time_zones() -> list[str]:
-    return sorted(available_timezones() - PSEUDO_TIME_ZONES)
+    return sorted(filter(TIME_ZONE_NAME.fullmatch, available_timezones()))
 
 
 def check_time_zone(name: str) -> str:
@@ -43,3 +46,17 @@ class OrganisationResponse(Schema):
     return_declaration_text: str
     consent_text: str
     face_matching_enabled: bool
+
+
+class TimeZonesResponse(Schema):
+    names: list[str]
+
+
+class SiteCountsResponse(Schema):
+    active_employee_count: int
+    active_item_count: int
+    active_point_count: int
+    active_operator_count: int
+    approved_device_count: int
+    waiting_device_count: int
+    open_deletion_request_count: int
