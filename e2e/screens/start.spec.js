@@ -1,0 +1,129 @@
+import {
+  expectHome,
+  openApp,
+  pressButton,
+  requestBinding,
+  setControls,
+  signIn,
+} from '../support/app';
+import {expect, logins, test} from '../support/fixtures';
+import {
+  answerRequests,
+  captureScreen,
+  captureState,
+  failRequests,
+  holdRequests,
+} from '../support/screenshots';
+
+const POINT_NAME = 'North Gate Store';
+
+test.use({site: 'demo'});
+
+const expectText = (page, text) => expect(page.getByText(text)).toBeVisible();
+
+test('sign-in', async ({page}) => {
+  await openApp(page);
+  await page.getByLabel('Work email').fill(logins.operator.email);
+  await captureScreen(page, 'auth/sign-in', {hasForm: true});
+
+  await pressButton(page, 'Change server');
+  await page.getByLabel('Server address').fill('not an address');
+  await pressButton(page, 'Save');
+  await captureState(page, 'auth/server-invalid');
+  await pressButton(page, 'Close');
+  await captureState(page, 'auth/server-discard');
+  await pressButton(page, 'Discard');
+
+  await setControls(page, {isOnline: false});
+  await pressButton(page, 'Send code');
+  await expectText(page, 'No connection: sign-in needs network');
+  await captureState(page, 'auth/sign-in-offline');
+  await setControls(page, {isOnline: true});
+
+  await pressButton(page, 'Send code');
+  await page.getByLabel('Six-digit code').fill('481');
+  await captureScreen(page, 'auth/code', {hasForm: true});
+  await page.getByLabel('Six-digit code').fill('481902');
+  await expectText(page, 'Wrong code');
+  await captureState(page, 'auth/code-wrong');
+});
+
+test('choosing a point', async ({page}) => {
+  await openApp(page);
+  const releaseRequests = await holdRequests(page, '/points');
+  await signIn(page, logins.admin.email);
+  await expectText(page, 'Choose this device’s point');
+  await captureState(page, 'binding/points-loading');
+  await releaseRequests();
+
+  const stopFailing = await failRequests(page, '/points');
+  await page.reload();
+  await expectText(page, 'That didn’t load');
+  await captureState(page, 'binding/points-error');
+  await stopFailing();
+
+  const stopAnswering = await answerRequests(page, '/points', {
+    items: [],
+    nextCursor: null,
+  });
+  await page.reload();
+  await expectText(page, 'No points yet');
+  await captureState(page, 'binding/points-empty');
+  await stopAnswering();
+
+  await setControls(page, {isOnline: false});
+  await page.reload();
+  await expectText(page, 'This needs the server');
+  await captureState(page, 'binding/points-offline');
+  await setControls(page, {isOnline: true});
+
+  await page.getByRole('radio', {name: POINT_NAME}).click();
+  await captureScreen(page, 'binding/points', {hasForm: true});
+
+  await setControls(page, {cameraPermission: 'granted'});
+  await pressButton(page, 'Scan point QR code');
+  await captureState(page, 'binding/scan');
+  await pressButton(page, 'Choose from the list');
+
+  await requestBinding(page, POINT_NAME);
+  await expectText(page, 'Waiting for approval');
+  await captureState(page, 'binding/waiting-administrator');
+});
+
+test('device statuses', async ({page, admin}) => {
+  await openApp(page);
+  await signIn(page, logins.operator.email);
+  const device = await requestBinding(page, POINT_NAME);
+  await expectText(page, 'Waiting for approval');
+  await captureScreen(page, 'binding/waiting');
+
+  await admin.post(`/devices/${device.id}/reject`, {
+    reason: 'This tablet belongs to the Maintenance Workshop.',
+  });
+  await expectText(page, 'Request rejected');
+  await captureScreen(page, 'binding/rejected');
+
+  await pressButton(page, 'Make a new request');
+  await requestBinding(page, POINT_NAME);
+  const releaseRequests = await holdRequests(page, '/snapshot');
+  await admin.post(`/devices/${device.id}/approve`);
+  await expectText(page, 'Getting this device ready');
+  await captureState(page, 'binding/preparing');
+  await releaseRequests();
+
+  const stopFailing = await failRequests(page, '/snapshot');
+  await page.reload();
+  await expectText(page, 'This device isn’t ready yet');
+  await captureState(page, 'binding/preparing-error');
+  await stopFailing();
+  await page.reload();
+  await expectHome(page);
+
+  await admin.patch(`/points/${device.pointId}`, {active: false});
+  await expectText(page, 'This point is closed');
+  await captureState(page, 'binding/point-closed');
+
+  await admin.post(`/devices/${device.id}/revoke`);
+  await expectText(page, 'This device was removed from its point');
+  await captureState(page, 'binding/revoked');
+});
