@@ -2,7 +2,17 @@ import enum
 import uuid
 from datetime import datetime
 
-from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Identity, Index, text
+from sqlalchemy import (
+    BigInteger,
+    CheckConstraint,
+    ColumnElement,
+    ForeignKey,
+    Identity,
+    Index,
+    literal_column,
+    text,
+)
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kitpoint.models.base import Base
@@ -47,6 +57,16 @@ class Assignment(ChangeTracked, Base):
     due_at: Mapped[datetime]
     status: Mapped[AssignmentStatus] = mapped_column(default=AssignmentStatus.ACTIVE)
     closed_by_movement_id: Mapped[uuid.UUID | None] = mapped_column(ForeignKey("movements.id"))
+
+    @hybrid_property
+    def is_active(self) -> bool:
+        return self.status == AssignmentStatus.ACTIVE
+
+    @is_active.inplace.expression
+    @classmethod
+    def _is_active_expression(cls) -> ColumnElement[bool]:
+        # A prepared statement can use the partial indexes only if the value is not a parameter.
+        return cls.status == literal_column("'active'")
 
 
 class ClosureCause(enum.StrEnum):

@@ -7,17 +7,30 @@ of an applied movement resolves.
 
 import enum
 import uuid
-from datetime import datetime
+from datetime import datetime, timedelta
 from typing import Any
 
 from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.dialects.postgresql import JSONB
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, Relationship, mapped_column, relationship
 
+from kitpoint.clock import get_current_time
 from kitpoint.models.base import Base
 from kitpoint.models.change_tracking import ChangeTracked
+from kitpoint.models.device import Device
+from kitpoint.models.employee import Employee
+from kitpoint.models.item import Item
+from kitpoint.models.operator import Operator
+from kitpoint.models.point import Point
 
 MAX_LINE_QTY = 10
+# A device uploads media after its movements, so a file is not missing until this has passed.
+MEDIA_GRACE_PERIOD = timedelta(hours=1)
+
+
+def create_reference(column_path: str, target_name: str) -> Relationship[Any]:
+    """Return a read-only relationship from an id column, which needs no foreign key."""
+    return relationship(primaryjoin=f"foreign({column_path}) == {target_name}.id", viewonly=True)
 
 
 class MovementType(enum.StrEnum):
@@ -121,6 +134,32 @@ class Movement(ChangeTracked, Base):
 
     lines: Mapped[list["MovementLine"]] = relationship(order_by="MovementLine.position")
     media: Mapped[list["MovementMedia"]] = relationship(order_by="MovementMedia.position")
+    employee: Mapped[Employee | None] = create_reference("Movement.employee_id", "Employee")
+    operator: Mapped[Operator | None] = create_reference("Movement.operator_id", "Operator")
+    point: Mapped[Point | None] = create_reference("Movement.point_id", "Point")
+    device: Mapped[Device | None] = create_reference("Movement.device_id", "Device")
+    uploader: Mapped[Operator] = create_reference("Movement.uploaded_by", "Operator")
+    resolver: Mapped[Operator | None] = create_reference("Movement.resolved_by", "Operator")
+
+    @property
+    def is_employee_deleted(self) -> bool:
+        return self.employee is not None and self.employee.deleted_at is not None
+
+    @property
+    def signature_id(self) -> uuid.UUID | None:
+        return next((file.id for file in self.media if file.kind == MediaKind.SIGNATURE), None)
+
+    @property
+    def photos(self) -> list["MovementMedia"]:
+        return [file for file in self.media if file.kind == MediaKind.PHOTO]
+
+    @property
+    def has_overdue_media(self) -> bool:
+        return (
+            self.status == MovementStatus.APPLIED
+            and self.received_at < get_current_time() - MEDIA_GRACE_PERIOD
+            and any(file.uploaded_at is None and file.waived_at is None for file in self.media)
+        )
 
 
 class MovementLine(Base):
@@ -146,6 +185,8 @@ class MovementLine(Base):
     item_name: Mapped[str]
     sku: Mapped[str]
     certificate_number: Mapped[str | None]
+
+    item: Mapped[Item | None] = create_reference("MovementLine.item_id", "Item")
 
 
 class MovementMedia(Base):

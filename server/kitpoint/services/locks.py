@@ -1,0 +1,22 @@
+"""Transaction-scoped locks that serialise concurrent writers."""
+
+from uuid import UUID
+
+from sqlalchemy import text
+
+from kitpoint.extensions import db
+from kitpoint.models.employee import Employee
+
+ADVISORY_LOCK = text("SELECT pg_advisory_xact_lock(:key)")
+
+
+def lock_request_id(request_id: UUID) -> None:
+    """Serialise requests with one client-made id, which may have no row to lock yet."""
+    db.session.execute(ADVISORY_LOCK, {"key": int.from_bytes(request_id.bytes[8:], signed=True)})
+
+
+def lock_employee(employee_id: UUID) -> Employee | None:
+    """Lock the row that guards an employee's movements, media and assignments."""
+    return db.session.get(
+        Employee, employee_id, with_for_update={"key_share": True}, populate_existing=True
+    )

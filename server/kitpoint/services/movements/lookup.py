@@ -1,0 +1,44 @@
+"""Finding one movement on behalf of a caller."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement
+
+from kitpoint.errors import NotFoundError
+from kitpoint.extensions import db
+from kitpoint.models.employee import Employee
+from kitpoint.models.movement import Movement
+from kitpoint.services.callers import Caller
+from kitpoint.services.locks import lock_employee, lock_request_id
+from kitpoint.services.records import get_record
+
+
+def build_device_condition(device_id: UUID) -> ColumnElement[bool]:
+    """Match the movements that a device recorded or sent."""
+    # The inequality matches the partial index `ix_movements_other_sender`.
+    return (Movement.device_id == device_id) | (
+        (Movement.sender_device_id == device_id) & (Movement.sender_device_id != Movement.device_id)
+    )
+
+
+def get_visible_movement(caller: Caller, movement_id: UUID) -> Movement:
+    """An administrator sees every movement; an operator only those of the device."""
+    movement = get_record(Movement, movement_id)
+    if not caller.is_admin:
+        require_own_movement(caller, movement)
+    return movement
+
+
+def require_own_movement(caller: Caller, movement: Movement) -> None:
+    if caller.require_approved_device().id not in {movement.device_id, movement.sender_device_id}:
+        raise NotFoundError("Movement")
+
+
+def lock_movement(movement_id: UUID) -> tuple[Movement, Employee | None]:
+    """Take the locks that `record_movement` takes, and return the current rows."""
+    lock_request_id(movement_id)
+    movement = get_record(Movement, movement_id)
+    employee = lock_employee(movement.employee_id)
+    # An erasure may have committed while this transaction waited for the employee's row.
+    db.session.refresh(movement)
+    return movement, employee

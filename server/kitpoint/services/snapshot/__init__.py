@@ -1,0 +1,1 @@
+"""The data that a device keeps for offline work, served in pages and deltas."""

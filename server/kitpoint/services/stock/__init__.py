@@ -1,0 +1,1 @@
+"""Stock levels and their append-only ledger."""
