@@ -1,0 +1,66 @@
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ChipGroup, ListScreen, useSearch} from '../../components';
+import {filterStockSummaries, summarizeStock} from '../../domain/stockSummary';
+import {usePointStock} from '../../queries/roster';
+import {useSyncNow} from '../../queries/sync';
+import {SnapshotAgeBanner} from '../identification/SnapshotAgeBanner';
+import {StockItemCard} from './StockItemCard';
+
+export function StockScreen() {
+  const {t} = useTranslation('stock');
+  const search = useSearch();
+  const [onlyLow, setOnlyLow] = useState(false);
+  const {data, isPending, error, refetch} = usePointStock();
+  const syncNow = useSyncNow();
+  const summaries = useMemo(() => (data ? summarizeStock(data) : []), [data]);
+  const lowCount = summaries.filter(summary => summary.isLow).length;
+
+  const empty = onlyLow
+    ? {
+        icon: 'check-circle-outline',
+        tone: 'success',
+        title: t('noneLow.title'),
+        message: t('noneLow.message'),
+      }
+    : {
+        icon: 'package-variant',
+        title: t('empty.title'),
+        message: t('empty.message'),
+      };
+
+  return (
+    <ListScreen
+      title={t('title')}
+      leading="none"
+      search={search}
+      searchPlaceholder={t('search')}
+      filters={
+        <>
+          <ChipGroup
+            label={t('filter')}
+            value={onlyLow}
+            onChange={setOnlyLow}
+            options={[
+              {value: false, label: t('common:all')},
+              {value: true, label: t('runningLow', {itemCount: lowCount})},
+            ]}
+          />
+          <SnapshotAgeBanner />
+        </>
+      }
+      query={{
+        isPending,
+        error,
+        refetch: error ? refetch : () => syncNow.mutateAsync(),
+      }}
+      items={filterStockSummaries(summaries, {
+        searchText: search.term,
+        onlyLow,
+      })}
+      empty={empty}
+      grouped={false}
+      renderRow={summary => <StockItemCard summary={summary} />}
+    />
+  );
+}

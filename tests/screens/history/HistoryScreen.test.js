@@ -1,0 +1,206 @@
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {createTestPlatform} from '../../../dev/testing/createTestPlatform';
+import {
+  buildAssignment,
+  buildIncomingLine,
+  buildMovementInput,
+} from '../../support/builders';
+import {renderApp, TABLET} from '../../support/renderApp';
+import {replyWithError} from '../../support/replies';
+import {startTerminal} from '../../support/startTerminal';
+
+const DAY_MS = 86_400_000;
+const OUT_OF_STOCK = {
+  status: 'rejected',
+  itemName: 'Safety helmet',
+  size: 'M',
+  availableQty: 0,
+  requestedQty: 1,
+};
+
+let terminal;
+
+beforeEach(async () => {
+  terminal = await startTerminal({platform: createTestPlatform()});
+});
+
+async function sendIssue(options) {
+  const movementId = await terminal.issue(options);
+  await terminal.waitUntilIdle();
+  return movementId;
+}
+
+async function sendRejectedIssue() {
+  const restoreRoute = terminal.server.on('POST /movements', () =>
+    replyWithError(409, 'out_of_stock', OUT_OF_STOCK),
+  );
+  const movementId = await sendIssue();
+  restoreRoute();
+  return movementId;
+}
+
+async function sendIssueDaysAgo(dayCount, send = sendIssue) {
+  terminal.server.on('GET /snapshot', ({next}) => ({
+    ...next(),
+    serverTime: new Date(Date.now() - dayCount * DAY_MS).toISOString(),
+  }));
+  await terminal.services.sync.syncNow();
+  await send();
+  terminal.server.on('GET /snapshot', ({next}) => ({
+    ...next(),
+    serverTime: new Date().toISOString(),
+  }));
+  await terminal.services.sync.syncNow();
+}
+
+async function openHistory(options) {
+  await renderApp({app: terminal, ...options});
+  fireEvent.press(await screen.findByRole('tab', {name: 'History'}));
+}
+
+const findRow = (name = /^Marta Silva/) => screen.findByRole('button', {name});
+
+async function openMovement(name) {
+  await openHistory();
+  fireEvent.press(await findRow(name));
+  await screen.findByText('Movement ID');
+}
+
+describe('the list', () => {
+  test('says when there are no movements', async () => {
+    await openHistory();
+
+    expect(await screen.findByText('No movements here')).toBeOnTheScreen();
+  });
+
+  test('shows a queued movement as sent after reconnecting', async () => {
+    await terminal.queueIssuesOffline(1);
+    await openHistory();
+    await findRow(/Queued$/);
+
+    await act(() => terminal.reconnect());
+
+    expect(await findRow(/Sent$/)).toBeOnTheScreen();
+  });
+
+  test('filters by type', async () => {
+    const {employee, item} = terminal;
+    const issue = await terminal.getMovement(await sendIssue());
+    const line = buildIncomingLine(
+      buildAssignment(employee, item, {id: issue.lines[0].id}),
+      {condition: 'good'},
+    );
+    await terminal.services.movements.confirm(
+      buildMovementInput(employee, 'return', [line]),
+    );
+    await openHistory();
+    await findRow(/^Marta Silva, Issue/);
+
+    fireEvent.press(screen.getByRole('radio', {name: 'Return'}));
+
+    await waitFor(() =>
+      expect(
+        screen.getAllByRole('button', {name: /^Marta Silva/}),
+      ).toHaveLength(1),
+    );
+    expect(await findRow(/^Marta Silva, Return/)).toBeOnTheScreen();
+  });
+
+  test('shows an older movement only for a longer period', async () => {
+    await sendIssueDaysAgo(10);
+    await openHistory();
+    await screen.findByText('No movements here');
+
+    fireEvent.press(screen.getByRole('button', {name: 'Period: Last 7 days'}));
+    fireEvent.press(await screen.findByRole('radio', {name: 'Last 30 days'}));
+
+    expect(await findRow()).toBeOnTheScreen();
+  });
+
+  test('finds failed movements outside the period, and only those', async () => {
+    await sendIssueDaysAgo(10, sendRejectedIssue);
+    await sendIssue();
+    await openHistory();
+
+    fireEvent.press(
+      await screen.findByRole('button', {name: /1 movement failed/}),
+    );
+
+    await findRow(/Failed$/);
+    expect(screen.getAllByRole('button', {name: /^Marta Silva/})).toHaveLength(
+      1,
+    );
+  });
+
+  test('sits beside the open movement on a tablet', async () => {
+    await sendIssue();
+    await openHistory({window: TABLET});
+
+    fireEvent.press(await findRow());
+
+    await screen.findByText('Movement ID');
+    expect(screen.getByRole('radio', {name: 'Exchange'})).toBeVisible();
+  });
+});
+
+describe('the detail', () => {
+  test('shows the signature and photos of a queued movement offline', async () => {
+    terminal.platform.network.setOnline(false);
+    await terminal.issue({photoCount: 1});
+
+    await openMovement();
+
+    expect(
+      await screen.findByRole('img', {name: 'Signature'}),
+    ).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', {name: 'Photo 1'}),
+    ).toBeOnTheScreen();
+  });
+
+  test('gives the reason of a failure', async () => {
+    await sendRejectedIssue();
+
+    await openMovement();
+
+    expect(screen.getByText(/Safety helmet.*stock/)).toBeOnTheScreen();
+  });
+
+  test('sends a failed movement again on Retry', async () => {
+    const movementId = await sendRejectedIssue();
+    await openMovement();
+
+    fireEvent.press(screen.getByRole('button', {name: 'Retry'}));
+
+    await screen.findByText('Sent');
+    expect(terminal.getStoredIds()).toEqual([movementId]);
+  });
+
+  test('offers no Retry for a dismissed movement', async () => {
+    terminal.server.data.movementStatuses = [
+      {
+        id: await sendRejectedIssue(),
+        status: 'dismissed',
+        rejectionCode: 'out_of_stock',
+        rejectionDetails: OUT_OF_STOCK,
+      },
+    ];
+    await terminal.services.sync.syncNow();
+
+    await openMovement();
+
+    expect(screen.getByText(/An administrator dismissed/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', {name: 'Retry'})).toBeNull();
+  });
+
+  test('shows nothing personal about a deleted employee', async () => {
+    await sendIssue();
+    terminal.server.data.employees = [];
+    terminal.server.data.deleted.employeeIds = [terminal.employee.id];
+    await terminal.services.sync.syncNow();
+
+    await openMovement(/^Deleted employee/);
+
+    expect(screen.queryByText(/Marta Silva|00417|Signature/)).toBeNull();
+  });
+});
