@@ -57,6 +57,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_employees")),
         sa.UniqueConstraint("badge_no", name=op.f("uq_employees_badge_no")),
     )
+    op.create_index(
+        "ix_employees_active_department",
+        "employees",
+        ["department_key"],
+        unique=False,
+        postgresql_where=sa.text("active"),
+    )
     op.create_index(op.f("ix_employees_change_txid"), "employees", ["change_txid"], unique=False)
     op.create_index(
         op.f("ix_employees_department_key"), "employees", ["department_key"], unique=False
@@ -191,6 +198,58 @@ def upgrade() -> None:
         ),
         sa.CheckConstraint("id = 1", name=op.f("ck_organisation_single_row")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_organisation")),
+    )
+    op.create_table(
+        "overview_days",
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("day", "time_zone", name=op.f("pk_overview_days")),
+    )
+    op.create_table(
+        "overview_flagged_assignments",
+        sa.Column("assignment_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "flag",
+            sa.Enum("overdue", "due_soon", "outstanding", name="assignmentflag"),
+            nullable=False,
+        ),
+        sa.Column("employee_id", sa.Uuid(), nullable=False),
+        sa.Column("point_id", sa.Uuid(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("assignment_id", name=op.f("pk_overview_flagged_assignments")),
+    )
+    op.create_index(
+        op.f("ix_overview_flagged_assignments_employee_id"),
+        "overview_flagged_assignments",
+        ["employee_id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_overview_flagged_assignments_flag",
+        "overview_flagged_assignments",
+        ["flag", "due_at", "assignment_id"],
+        unique=False,
+    )
+    op.create_table(
+        "overview_invalidations",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("employee_id", sa.Uuid(), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_overview_invalidations")),
+    )
+    op.create_table(
+        "overview_kit_gaps",
+        sa.Column("employee_id", sa.Uuid(), nullable=False),
+        sa.Column("item_id", sa.Uuid(), nullable=False),
+        sa.Column("department_key", sa.Text(), nullable=False),
+        sa.Column("required_qty", sa.Integer(), nullable=False),
+        sa.Column("held_qty", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("employee_id", "item_id", name=op.f("pk_overview_kit_gaps")),
+    )
+    op.create_index(
+        op.f("ix_overview_kit_gaps_department_key_employee_id"),
+        "overview_kit_gaps",
+        ["department_key", "employee_id"],
+        unique=False,
     )
     op.create_table(
         "points",
@@ -614,6 +673,13 @@ def upgrade() -> None:
         ["employee_id", "item_id", "issued_at"],
         unique=False,
     )
+    op.create_index(
+        "ix_assignments_issued_at",
+        "assignments",
+        ["issued_at", "id"],
+        unique=False,
+        postgresql_include=["issued_qty", "point_id", "status"],
+    )
     op.create_table(
         "movement_lines",
         sa.Column("movement_id", sa.Uuid(), nullable=False),
@@ -805,10 +871,15 @@ def downgrade() -> None:
     op.drop_table("audit_entries")
     op.drop_table("requirement_tombstones")
     op.drop_table("points")
+    op.drop_table("overview_kit_gaps")
+    op.drop_table("overview_invalidations")
+    op.drop_table("overview_flagged_assignments")
+    op.drop_table("overview_days")
     op.drop_table("organisation")
     op.drop_table("operators")
     op.drop_table("items")
     op.drop_table("employees")
+    op.execute("DROP TYPE assignmentflag")
     op.execute("DROP TYPE assignmentstatus")
     op.execute("DROP TYPE closurecause")
     op.execute("DROP TYPE deletionrequeststatus")
