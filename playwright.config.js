@@ -53,6 +53,7 @@ export default defineConfig({
       timeout: 900_000,
       use: {reducedMotion: 'reduce'},
     },
+    {name: 'contact-sheets', testMatch: 'screens/contactSheets.js'},
   ],
   webServer: [
     describeServer('valkey', {port: stack.ports.valkey}),
