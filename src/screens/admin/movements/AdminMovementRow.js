@@ -1,0 +1,39 @@
+import {useTranslation} from 'react-i18next';
+import {ListRow, MovementTypeIcon} from '../../../components';
+import {joinParts, useFormat} from '../../../formatting';
+import {MovementStatusPill} from './MovementStatusPill';
+import {getEmployeeLabel} from './movementText';
+
+/** With `showsEmployee` off, the row suits a list of one employee's movements. */
+export function AdminMovementRow({movement, showsEmployee = true, ...props}) {
+  const {t} = useTranslation('adminMovements');
+  const format = useFormat();
+  const isApplied = movement.status === 'applied';
+  const lines = format.formatMovementLines(movement.lines);
+  const texts = showsEmployee
+    ? {
+        title: getEmployeeLabel(movement, t),
+        subtitle: joinParts(
+          lines,
+          format.formatTime(movement.handedOverAt),
+          movement.pointName,
+        ),
+        muted: movement.isEmployeeDeleted,
+      }
+    : {
+        title: lines,
+        subtitle: joinParts(
+          format.formatDateTime(movement.handedOverAt),
+          movement.pointName,
+        ),
+      };
+  return (
+    <ListRow
+      leading={<MovementTypeIcon type={movement.type} />}
+      trailing={!isApplied && <MovementStatusPill status={movement.status} />}
+      chevron={isApplied}
+      {...texts}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,147 @@
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet} from 'react-native';
+import {Chip, FilterSelect, useSearch} from '../../../components';
+import {useCatalog} from '../../../queries/catalog';
+import {useEmployees} from '../../../queries/employees';
+import {usePoints} from '../../../queries/points';
+import {spacing} from '../../../theme';
+
+const NO_FILTERS = {
+  type: null,
+  pointId: null,
+  employeeId: null,
+  itemId: null,
+  status: null,
+  identMethod: null,
+};
+const TYPES = ['issue', 'return', 'exchange'];
+const STATUSES = ['applied', 'rejected', 'dismissed', 'reversed'];
+const IDENT_METHODS = ['face', 'manual'];
+
+/** One scrolling line of filter chips. `onChange` gets only the filters that changed. */
+export function MovementFilters({filters, onChange}) {
+  const {t} = useTranslation('adminMovements');
+  const activeCount = Object.keys(NO_FILTERS).filter(
+    name => filters[name],
+  ).length;
+  const shared = {filters, onChange};
+  const buildOptions = (values, getLabel) =>
+    values.map(value => ({value, label: getLabel(value)}));
+  const points = usePoints({limit: 500}).items;
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.chips}>
+      {activeCount > 0 && (
+        <Chip
+          icon="close"
+          label={t('filters.clear', {number: activeCount})}
+          onPress={() => onChange(NO_FILTERS)}
+        />
+      )}
+      <OptionFilter
+        {...shared}
+        name="type"
+        title={t('filters.type')}
+        options={buildOptions(TYPES, type => t(`common:movementTypes.${type}`))}
+      />
+      <OptionFilter
+        {...shared}
+        name="pointId"
+        title={t('filters.point')}
+        options={points.map(point => ({value: point.id, label: point.name}))}
+      />
+      <SearchedFilter
+        {...shared}
+        name="employeeId"
+        labelName="employeeName"
+        title={t('filters.employee')}
+        useRecords={useEmployees}
+      />
+      <SearchedFilter
+        {...shared}
+        name="itemId"
+        labelName="itemName"
+        title={t('filters.item')}
+        useRecords={useCatalog}
+      />
+      <OptionFilter
+        {...shared}
+        name="status"
+        title={t('filters.status')}
+        options={buildOptions(STATUSES, status => t(`statuses.${status}`))}
+      />
+      <OptionFilter
+        {...shared}
+        name="identMethod"
+        title={t('filters.identMethod')}
+        options={buildOptions(IDENT_METHODS, method =>
+          t(`identMethods.${method}`),
+        )}
+      />
+    </ScrollView>
+  );
+}
+
+function OptionFilter({filters, onChange, name, title, options}) {
+  const {t} = useTranslation();
+  const value = filters[name] ?? null;
+  return (
+    <FilterSelect
+      title={title}
+      options={[{value: null, label: t('all')}, ...options]}
+      value={value}
+      valueLabel={value ? undefined : title}
+      selected={Boolean(value)}
+      onChange={selectedValue => onChange({[name]: selectedValue})}
+    />
+  );
+}
+
+/** A filter among too many records to list: `useRecords({q})` searches them on the server. */
+function SearchedFilter({
+  filters,
+  onChange,
+  name,
+  labelName,
+  title,
+  useRecords,
+}) {
+  const {t} = useTranslation();
+  const search = useSearch();
+  const query = useRecords({q: search.term});
+  const value = filters[name] ?? null;
+  const offersAll = query.items.length > 0 && !search.term;
+  const items = offersAll
+    ? [{id: null, name: t('all')}, ...query.items]
+    : query.items;
+  return (
+    <FilterSelect
+      title={title}
+      query={{...query, items}}
+      search={search}
+      toOption={record => ({
+        value: record.id,
+        label: record.name,
+        description: record.badgeNo ?? record.sku,
+      })}
+      empty={{icon: 'magnify', title: t('states.noResultsTitle')}}
+      value={value}
+      valueLabel={value ? filters[labelName] : title}
+      selected={Boolean(value)}
+      onChange={(id, {label}) => onChange({[name]: id, [labelName]: label})}
+      style={styles.namedChip}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // The negative margin lets the chips scroll through the screen's gutter.
+  scroller: {flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg},
+  chips: {gap: spacing.sm, paddingHorizontal: spacing.lg},
+  namedChip: {maxWidth: 220},
+});

@@ -1,0 +1,79 @@
+import {useTranslation} from 'react-i18next';
+import {
+  ListRow,
+  ListScreen,
+  MovementTypeIcon,
+  Text,
+  TwoPane,
+  useDetailSelection,
+} from '../../../components';
+import {joinParts, useFormat} from '../../../formatting';
+import {useReviewMovements} from '../../../queries/movements';
+import {MovementDetail} from './MovementDetail';
+import {getEmployeeLabel, getRejectionMessage} from './movementText';
+
+export function ReviewScreen() {
+  const {t} = useTranslation('adminMovements');
+  const selection = useDetailSelection('AdminMovement', 'movementId');
+  const query = useReviewMovements();
+
+  const list = (
+    <ListScreen
+      title={t('review.title')}
+      header={
+        query.items.length > 0 && (
+          <Text variant="caption" color="secondary">
+            {t('review.introduction')}
+          </Text>
+        )
+      }
+      query={query}
+      empty={{
+        icon: 'check-all',
+        tone: 'success',
+        title: t('review.emptyTitle'),
+        message: t('review.emptyMessage'),
+      }}
+      renderRow={movement => (
+        <ReviewRow
+          movement={movement}
+          selected={movement.id === selection.selectedId}
+          onPress={() => selection.openDetail(movement.id)}
+        />
+      )}
+    />
+  );
+
+  return (
+    <TwoPane
+      selection={selection}
+      list={list}
+      renderDetail={id => <MovementDetail movementId={id} />}
+      placeholder={{icon: 'clipboard-check-outline', title: t('list.choose')}}
+    />
+  );
+}
+
+function ReviewRow({movement, ...props}) {
+  const {t} = useTranslation('adminMovements');
+  const format = useFormat();
+  const isRejected = movement.status === 'rejected';
+  return (
+    <ListRow
+      leading={<MovementTypeIcon type={movement.type} />}
+      title={getEmployeeLabel(movement, t)}
+      muted={movement.isEmployeeDeleted}
+      subtitle={joinParts(
+        format.formatDayTime(movement.handedOverAt),
+        movement.pointName,
+      )}
+      chevron
+      {...props}>
+      <Text variant="captionStrong" color={isRejected ? 'error' : 'warning'}>
+        {isRejected
+          ? getRejectionMessage(movement, t)
+          : t('review.mediaMissing')}
+      </Text>
+    </ListRow>
+  );
+}

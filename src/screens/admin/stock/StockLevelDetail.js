@@ -1,0 +1,139 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  Button,
+  CardList,
+  CategoryIcon,
+  Column,
+  Grid,
+  IconBadge,
+  ListRow,
+  QueryView,
+  Screen,
+  SectionHeader,
+  Text,
+} from '../../../components';
+import {createId} from '../../../domain/ids';
+import {decodeStockKey} from '../../../domain/stockEntries';
+import {joinParts, useFormat} from '../../../formatting';
+import {useStockLevel} from '../../../queries/stock';
+import {ENTRY_APPEARANCES} from './entryAppearances';
+import {MinimumQtySheet} from './MinimumQtySheet';
+import {StockEntrySheet} from './StockEntrySheet';
+import {StockLedger} from './StockLedger';
+import {LowStockPill} from './StockLevelRow';
+
+const ENTRY_TYPES = ['goods_receipt', 'count', 'transfer', 'write_off'];
+
+export function StockLevelScreen({route}) {
+  return <StockLevelDetail stockKey={route.params.stockKey} />;
+}
+
+export function StockLevelDetail({stockKey}) {
+  const {t} = useTranslation('adminStock');
+  const key = decodeStockKey(stockKey);
+  const query = useStockLevel(key);
+  return (
+    <Screen
+      title={query.data?.itemName ?? t('levels.title')}
+      scroll={!query.data}>
+      <QueryView query={query}>
+        {level => (
+          <StockLedger
+            {...key}
+            header={
+              <Column>
+                <LevelCard level={level} />
+                <EntryButtons level={level} />
+                <SectionHeader title={t('ledger.title')} />
+              </Column>
+            }
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function LevelCard({level}) {
+  const {t} = useTranslation('adminStock');
+  const format = useFormat();
+  const [isEditingMinimum, setIsEditingMinimum] = useState(false);
+  const lastCount = level.countedAt
+    ? t('level.countedAt', {date: format.formatDateTime(level.countedAt)})
+    : t('level.neverCounted');
+  return (
+    <>
+      <CardList>
+        <ListRow
+          leading={<CategoryIcon category={level.category} />}
+          title={joinParts(format.formatSize(level.size), level.pointName)}
+          subtitle={lastCount}
+          trailing={
+            <Text
+              variant="display"
+              aria-label={t('level.inStock', {qty: level.qty})}>
+              {format.formatNumber(level.qty)}
+            </Text>
+          }
+        />
+        <ListRow
+          leading={
+            <IconBadge icon="bell-outline" tone="warning" shape="square" />
+          }
+          title={t('minimum.title')}
+          subtitle={
+            level.minimumQty === null
+              ? t('minimum.none')
+              : t('minimum.warnsAt', {qty: level.minimumQty})
+          }
+          trailing={level.isLow && <LowStockPill qty={level.qty} />}
+          chevron
+          onPress={() => setIsEditingMinimum(true)}
+        />
+      </CardList>
+      <MinimumQtySheet
+        level={level}
+        visible={isEditingMinimum}
+        onClose={() => setIsEditingMinimum(false)}
+      />
+    </>
+  );
+}
+
+function EntryButtons({level}) {
+  const {t} = useTranslation('adminStock');
+  const [entry, setEntry] = useState(null);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  // The id is fixed when the sheet opens, so saving again after a lost reply
+  // records the entry once.
+  const startEntry = entryType => {
+    setEntry({id: createId(), entryType});
+    setIsSheetVisible(true);
+  };
+
+  return (
+    <>
+      <Grid columns={2}>
+        {ENTRY_TYPES.map(entryType => (
+          <Button
+            key={entryType}
+            variant="secondary"
+            icon={ENTRY_APPEARANCES[entryType].icon}
+            label={t(`entry.types.${entryType}.action`)}
+            onPress={() => startEntry(entryType)}
+          />
+        ))}
+      </Grid>
+      {entry && (
+        <StockEntrySheet
+          entry={entry}
+          level={level}
+          visible={isSheetVisible}
+          onClose={() => setIsSheetVisible(false)}
+        />
+      )}
+    </>
+  );
+}
