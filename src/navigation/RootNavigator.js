@@ -12,7 +12,11 @@ import {adminInventoryRoutes} from './routes/adminInventory';
 import {adminPeopleRoutes} from './routes/adminPeople';
 import {adminReportsRoutes} from './routes/adminReports';
 import {handoverRoutes} from './routes/handover';
-import {historyRoutes, operatorTabRoutes} from './routes/history';
+import {
+  historyRoutes,
+  operatorTabRoutes,
+  settingsRoutes,
+} from './routes/history';
 import {TabNavigator} from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
@@ -38,6 +42,7 @@ const PHASES = {
       {name: 'Binding', component: BindingScreen},
       {name: 'ChangePoint', component: ChangePointScreen},
       ...operatorTabRoutes.filter(route => route.name === 'Settings'),
+      ...settingsRoutes,
     ],
     adminRoutes: [...adminTabRoutes, ...ADMIN_ROUTES],
   },

@@ -53,7 +53,7 @@ export function Calendar({from, to = from, onSelectDay}) {
       <Touchable
         key={day}
         aria-label={format.formatDate(day)}
-        accessibilityState={{selected: isEndpoint}}
+        accessibilityHint={isEndpoint ? t('selected') : undefined}
         onPress={() => onSelectDay(day)}
         style={[
           styles.day,

@@ -1,4 +1,5 @@
 import {createContext, useContext} from 'react';
+import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {
@@ -48,6 +49,7 @@ export function ListRow({
   style,
   ...touchableProps
 }) {
+  const {t} = useTranslation();
   const styles = useStyles();
   const isGrouped = useContext(GroupedRowContext);
   const isLargeText = useIsLargeText();
@@ -57,7 +59,7 @@ export function ListRow({
         <Touchable
           role={role}
           aria-checked={checked}
-          accessibilityState={{selected}}
+          accessibilityHint={selected ? t('selected') : undefined}
           disabled={disabled}
           style={[
             styles.main,

@@ -23,6 +23,7 @@ export function CodeInput({code, rejectedCode, onChange}) {
       maxLength={MAX_TEXT_LENGTH}
       inputMode="numeric"
       rootStyle={styles.cells}
+      textInputStyle={styles.input}
       renderCell={({index, symbol, isFocused}) => (
         <View
           key={index}
@@ -43,6 +44,8 @@ export function CodeInput({code, rejectedCode, onChange}) {
 
 const useStyles = createThemedStyles(({colors, tones}) => ({
   cells: {gap: spacing.sm},
+  // The input lies over the cells, which draw its text.
+  input: {color: 'transparent'},
   cell: {
     flex: 1,
     minHeight: 58,
