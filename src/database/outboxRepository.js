@@ -73,21 +73,29 @@ export async function requeueMovement(sql, movementId) {
   );
 }
 
-/** Records a status that the snapshot reports as applied, dismissed or reversed. */
-export async function saveFinalStatus(sql, movementId, {status, error}) {
+/** Records that the snapshot reports these movements as applied, dismissed or reversed. */
+export async function saveFinalStatus(sql, movementIds, {status, error}) {
   await sql.execute(
     `UPDATE movements
      SET request_state = 'answered', server_status = ?, server_error = ?, is_in_snapshot = 1
-     WHERE id = ?`,
-    [status, error && JSON.stringify(error), movementId],
+     WHERE id ${IN_JSON_ARRAY} AND NOT (is_in_snapshot AND server_status = ? AND request_state = 'answered')`,
+    [
+      status,
+      error && JSON.stringify(error),
+      JSON.stringify(movementIds),
+      status,
+    ],
   );
 }
 
-/** Updates the reason of a rejection. The snapshot may be older than a Retry, so other states stay. */
+/**
+ * Records that the snapshot reports a movement as rejected. The snapshot may be older than
+ * the reply to a Retry, so it overrides only an earlier rejection or an earlier snapshot.
+ */
 export async function saveRejection(sql, movementId, error) {
   await sql.execute(
-    `UPDATE movements SET server_error = ?
-     WHERE id = ? AND request_state = 'answered' AND server_status = 'rejected'`,
+    `UPDATE movements SET server_status = 'rejected', server_error = ?, is_in_snapshot = 0
+     WHERE id = ? AND request_state = 'answered' AND (server_status = 'rejected' OR is_in_snapshot)`,
     [JSON.stringify(error), movementId],
   );
 }

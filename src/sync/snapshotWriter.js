@@ -13,14 +13,21 @@ import {
 import {toMovementOutcome} from './failures';
 
 async function writeMovementStatuses(sql, movements) {
-  for (const movement of movements) {
+  // A movement that changed during the pass is listed twice, and its last status counts.
+  const latest = new Map(movements.map(movement => [movement.id, movement]));
+  // A full fetch lists years of applied movements, so they are written by one statement.
+  const appliedIds = [];
+  for (const [id, movement] of latest) {
     const outcome = toMovementOutcome(movement);
-    if (outcome.status === 'rejected') {
-      await saveRejection(sql, movement.id, outcome.error);
+    if (outcome.status === 'applied') {
+      appliedIds.push(id);
+    } else if (outcome.status === 'rejected') {
+      await saveRejection(sql, id, outcome.error);
     } else {
-      await saveFinalStatus(sql, movement.id, outcome);
+      await saveFinalStatus(sql, [id], outcome);
     }
   }
+  await saveFinalStatus(sql, appliedIds, {status: 'applied', error: null});
 }
 
 async function deleteDraftOfEmployees(sql, employeeIds) {
