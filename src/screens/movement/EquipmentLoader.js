@@ -30,7 +30,7 @@ export function EquipmentLoader({employeeId, onLeave, children}) {
           icon="account-off-outline"
           title={t('equipment.unknownTitle')}
           message={t('equipment.unknownMessage')}
-          action={{label: t('common:back'), onPress: onLeave}}
+          action={{label: t('equipment.goBack'), onPress: onLeave}}
         />
       ) : (
         <QueryView query={query}>{() => null}</QueryView>

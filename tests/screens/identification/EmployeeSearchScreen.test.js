@@ -1,0 +1,103 @@
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {buildEmployee} from '../../support/builders';
+import {press, renderCounter, setOnline} from '../../support/handover';
+
+const employees = [
+  buildEmployee({name: 'José Araújo', badgeNo: '00420'}),
+  buildEmployee({name: 'Lena Fischer', badgeNo: '420', hasFace: true}),
+];
+
+async function openFullSearch() {
+  const app = await renderCounter({employees});
+  await setOnline(app, false);
+  await press('Identify employee');
+  await screen.findByText('Lena Fischer');
+}
+
+async function openSearchWithoutFace() {
+  await renderCounter({employees});
+  await press('Identify employee');
+  await press('No face on file?');
+  await screen.findByText('José Araújo');
+}
+
+function submitText(text) {
+  return act(async () =>
+    fireEvent(screen.getByRole('searchbox'), 'submitEditing', {
+      nativeEvent: {text},
+    }),
+  );
+}
+
+async function scanCode(text) {
+  await press('Scan badge');
+  const scanner = await screen.findByTestId('code-scanner');
+  await act(async () => fireEvent(scanner, 'code', text));
+}
+
+async function expectEquipmentOf(name) {
+  await screen.findByText('Found by search');
+  expect(screen.getByText(name)).toBeOnTheScreen();
+}
+
+test('a typed name matches without case or accents', async () => {
+  await openFullSearch();
+
+  fireEvent.changeText(screen.getByRole('searchbox'), 'ARAUJO');
+
+  await waitFor(() =>
+    expect(screen.queryByText('Lena Fischer')).not.toBeOnTheScreen(),
+  );
+  expect(screen.getByText('José Araújo')).toBeOnTheScreen();
+});
+
+test.each([
+  ['00420', 'José Araújo'],
+  ['420', 'Lena Fischer'],
+])('a keyboard-type reader that sends %s opens %s', async (badgeNo, name) => {
+  await openFullSearch();
+
+  await submitText(badgeNo);
+
+  await expectEquipmentOf(name);
+});
+
+test('a scanned badge opens its employee', async () => {
+  await openFullSearch();
+
+  await scanCode('00420');
+
+  await expectEquipmentOf('José Araújo');
+});
+
+test('an unknown scanned badge is named in a notice', async () => {
+  await openFullSearch();
+
+  await scanCode('99999');
+
+  expect(await screen.findByText('Nobody has badge 99999.')).toBeOnTheScreen();
+});
+
+test('offline, the screen says how old the list is', async () => {
+  await openFullSearch();
+
+  expect(screen.getByText(/^No connection\. Last updated/)).toBeOnTheScreen();
+});
+
+describe('"No face on file?"', () => {
+  test('does not list an employee with an enrolled face', async () => {
+    await openSearchWithoutFace();
+
+    expect(screen.queryByText('Lena Fischer')).not.toBeOnTheScreen();
+  });
+
+  test('does not open the badge of an employee with an enrolled face', async () => {
+    await openSearchWithoutFace();
+
+    await submitText('420');
+
+    expect(
+      await screen.findByText(/^Lena Fischer has a face on file/),
+    ).toBeOnTheScreen();
+  });
+});
