@@ -1,0 +1,76 @@
+"""Reads the rows of an employee's record, in a fixed number of queries."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Row, select
+from sqlalchemy.orm import aliased, selectinload
+
+from kitpoint.extensions import db
+from kitpoint.models.assignment import Assignment, AssignmentClosure, AssignmentStatus, ClosureCause
+from kitpoint.models.employee import Employee
+from kitpoint.models.item import Item
+from kitpoint.models.movement import Movement
+from kitpoint.models.operator import Operator
+from kitpoint.models.point import Point
+from kitpoint.services.records import get_record
+
+type Rows = Sequence[Row[*tuple[Any, ...]]]
+
+
+@dataclass(frozen=True)
+class RecordData:
+    employee: Employee
+    # (Assignment, Item)
+    held_assignments: Rows
+    # (Movement, point name, operator name, name of the administrator who resolved it)
+    movements: Rows
+    # (AssignmentClosure, Assignment, Item, operator name)
+    closures: Rows
+
+
+def load_record_data(employee_id: UUID) -> RecordData:
+    return RecordData(
+        employee=get_record(Employee, employee_id),
+        held_assignments=_load_held_assignments(employee_id),
+        movements=_load_movements(employee_id),
+        closures=_load_unsigned_closures(employee_id),
+    )
+
+
+def _load_held_assignments(employee_id: UUID) -> Rows:
+    return db.session.execute(
+        select(Assignment, Item)
+        .join(Item, Item.id == Assignment.item_id)
+        .where(Assignment.employee_id == employee_id, Assignment.status == AssignmentStatus.ACTIVE)
+        .order_by(Item.search_text, Assignment.issued_at)
+    ).all()
+
+
+def _load_movements(employee_id: UUID) -> Rows:
+    resolver = aliased(Operator)
+    return db.session.execute(
+        select(Movement, Point.name, Operator.name, resolver.name)
+        .outerjoin(Point, Point.id == Movement.point_id)
+        .outerjoin(Operator, Operator.id == Movement.operator_id)
+        .outerjoin(resolver, resolver.id == Movement.resolved_by)
+        .where(Movement.employee_id == employee_id)
+        .order_by(Movement.handed_over_at, Movement.id)
+        .options(selectinload(Movement.lines), selectinload(Movement.media))
+    ).all()
+
+
+def _load_unsigned_closures(employee_id: UUID) -> Rows:
+    return db.session.execute(
+        select(AssignmentClosure, Assignment, Item, Operator.name)
+        .join(Assignment, Assignment.id == AssignmentClosure.assignment_id)
+        .join(Item, Item.id == Assignment.item_id)
+        .join(Operator, Operator.id == AssignmentClosure.operator_id)
+        .where(
+            Assignment.employee_id == employee_id,
+            AssignmentClosure.cause.in_([ClosureCause.ADMINISTRATOR, ClosureCause.ERASURE]),
+        )
+        .order_by(AssignmentClosure.closed_at)
+    ).all()

@@ -1,0 +1,1 @@
+"""Movements, assignments, stock and employees as streamed CSV and XLSX files."""
