@@ -1,1 +1,13 @@
-export const adminPeopleRoutes = [];
+import {DataRequestsScreen} from '../../screens/admin/dataRequests/DataRequestsScreen';
+import {EmployeeScreen} from '../../screens/admin/employees/EmployeeDetail';
+import {EmployeesScreen} from '../../screens/admin/employees/EmployeesScreen';
+import {FaceEnrolmentScreen} from '../../screens/admin/enrolment/FaceEnrolmentScreen';
+import {ImportScreen} from '../../screens/admin/imports/ImportScreen';
+
+export const adminPeopleRoutes = [
+  {name: 'AdminEmployees', component: EmployeesScreen},
+  {name: 'AdminEmployee', component: EmployeeScreen},
+  {name: 'AdminFaceEnrolment', component: FaceEnrolmentScreen},
+  {name: 'AdminDataRequests', component: DataRequestsScreen},
+  {name: 'AdminImport', component: ImportScreen},
+];

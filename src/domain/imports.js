@@ -1,0 +1,36 @@
+import {AppError} from './AppError';
+
+const MAX_FILE_BYTES = 20 * 1024 * 1024;
+
+/** The columns of each kind of import, in the order of its template. */
+export const IMPORT_FIELDS = {
+  employees: {
+    required: ['badgeNo', 'name'],
+    optional: ['department', 'active'],
+  },
+  catalog: {
+    required: ['sku', 'name', 'lifespanDays', 'requiresReturn'],
+    optional: [
+      'sizes',
+      'category',
+      'certificateNumber',
+      'certificateExpiresOn',
+    ],
+  },
+  stock: {required: ['point', 'sku', 'qty'], optional: ['size']},
+};
+
+/** Refuses a file that the server would refuse, before a slow upload. */
+export function checkImportFileSize({size}) {
+  if (size > MAX_FILE_BYTES) {
+    throw new AppError('import_too_large');
+  }
+}
+
+/** A stock import is a count, which is worth recording even where it confirms the level. */
+export function getWrittenRowCount(
+  kind,
+  {createdCount, updatedCount, unchangedCount},
+) {
+  return createdCount + updatedCount + (kind === 'stock' ? unchangedCount : 0);
+}

@@ -1,0 +1,150 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  Avatar,
+  ChipGroup,
+  IconButton,
+  ListRow,
+  ListScreen,
+  StatusPill,
+  TwoPane,
+  useDetailSelection,
+  useSearch,
+} from '../../../components';
+import {ExportSheet} from '../../../components/sheets/ExportSheet';
+import {useCreateEmployee, useEmployees} from '../../../queries/employees';
+import {useEmployeeSummary} from '../../identification/useEmployeeSummary';
+import {EmployeeDetail} from './EmployeeDetail';
+import {EmployeeFormSheet} from './EmployeeFormSheet';
+
+const FILTERS = {
+  all: {},
+  active: {active: true},
+  inactive: {active: false},
+  withoutFace: {active: true, hasFace: false},
+};
+
+export function EmployeesScreen({navigation}) {
+  const {t} = useTranslation('adminEmployees');
+  const search = useSearch();
+  const selection = useDetailSelection('AdminEmployee', 'employeeId');
+  const [filterName, setFilterName] = useState('all');
+  const [openSheet, setOpenSheet] = useState(null);
+  const filters = {q: search.term, ...FILTERS[filterName]};
+  const employees = useEmployees(filters);
+  const createEmployee = useCreateEmployee();
+
+  const closeSheet = () => setOpenSheet(null);
+  const importAction = {
+    label: t('list.import'),
+    icon: 'file-upload-outline',
+    onPress: () => navigation.navigate('AdminImport', {kind: 'employees'}),
+  };
+
+  async function addEmployee(values) {
+    const employee = await createEmployee.mutateAsync(values);
+    selection.openDetail(employee.id);
+  }
+
+  const list = (
+    <ListScreen
+      title={t('list.title')}
+      search={search}
+      searchPlaceholder={t('list.search')}
+      headerAction={
+        <>
+          <IconButton {...importAction} />
+          <IconButton
+            icon="tray-arrow-down"
+            label={t('list.export')}
+            onPress={() => setOpenSheet('export')}
+          />
+        </>
+      }
+      addAction={{label: t('list.add'), onPress: () => setOpenSheet('add')}}
+      filters={
+        <ChipGroup
+          scroll
+          label={t('list.filter')}
+          options={Object.keys(FILTERS).map(value => ({
+            value,
+            label: t(`list.filters.${value}`),
+          }))}
+          value={filterName}
+          onChange={setFilterName}
+        />
+      }
+      query={employees}
+      isFiltered={filterName !== 'all'}
+      empty={{
+        icon: 'account-hard-hat-outline',
+        title: t('list.emptyTitle'),
+        message: t('list.emptyMessage'),
+        action: importAction,
+      }}
+      renderRow={employee => (
+        <EmployeeListRow
+          employee={employee}
+          selected={employee.id === selection.selectedId}
+          onPress={() => selection.openDetail(employee.id)}
+        />
+      )}
+    />
+  );
+
+  return (
+    <>
+      <TwoPane
+        selection={selection}
+        list={list}
+        renderDetail={employeeId => <EmployeeDetail employeeId={employeeId} />}
+        placeholder={{
+          icon: 'account-hard-hat-outline',
+          title: t('list.choose'),
+        }}
+      />
+      <EmployeeFormSheet
+        visible={openSheet === 'add'}
+        title={t('list.add')}
+        onSubmit={addEmployee}
+        onClose={closeSheet}
+      />
+      <ExportSheet
+        visible={openSheet === 'export'}
+        kind="employees"
+        filters={filters}
+        onClose={closeSheet}
+      />
+    </>
+  );
+}
+
+function EmployeeListRow({employee, ...rowProps}) {
+  const {t} = useTranslation('adminEmployees');
+  const formatSummary = useEmployeeSummary();
+  const status = employee.active ? (
+    employee.hasFace && (
+      <StatusPill
+        tone="success"
+        icon="face-recognition"
+        label={t('list.hasFace')}
+      />
+    )
+  ) : (
+    <StatusPill
+      tone="neutral"
+      icon="pause-circle-outline"
+      label={t('common:inactive')}
+    />
+  );
+  return (
+    <ListRow
+      chevron
+      leading={<Avatar name={employee.name} />}
+      title={employee.name}
+      subtitle={formatSummary(employee)}
+      trailing={status}
+      {...rowProps}
+    />
+  );
+}
