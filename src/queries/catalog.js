@@ -2,7 +2,11 @@ import {useRecord, useSaveRecord} from './records';
 import {usePagedList} from './serverQueries';
 
 export function useCatalog({q, active} = {}) {
-  return usePagedList({queryKey: ['catalog', 'list'], path: '/catalog', query: {q, active}});
+  return usePagedList({
+    queryKey: ['catalog', 'list'],
+    path: '/catalog',
+    query: {q, active},
+  });
 }
 
 export function useItem(id) {

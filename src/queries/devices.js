@@ -4,7 +4,11 @@ import {usePagedList, useServerMutation} from './serverQueries';
 const INVALIDATED_KEYS = [['devices'], ['overview']];
 
 export function useDevices({q}) {
-  return usePagedList({queryKey: ['devices', 'list'], path: '/devices', query: {q}});
+  return usePagedList({
+    queryKey: ['devices', 'list'],
+    path: '/devices',
+    query: {q},
+  });
 }
 
 export function useDevice(id) {
@@ -15,14 +19,18 @@ export function useDevice(id) {
 export function useDecideDevice(id) {
   return useServerMutation({
     request: (api, {decision, reason}) =>
-      api.post(`/devices/{id}/${decision}`, {params: {path: {id}}, body: reason && {reason}}),
+      api.post(`/devices/{id}/${decision}`, {
+        params: {path: {id}},
+        body: reason && {reason},
+      }),
     invalidates: INVALIDATED_KEYS,
   });
 }
 
 export function useDeclineUnbindRequest(id) {
   return useServerMutation({
-    request: api => api.delete('/devices/{id}/unbind-request', {params: {path: {id}}}),
+    request: api =>
+      api.delete('/devices/{id}/unbind-request', {params: {path: {id}}}),
     invalidates: INVALIDATED_KEYS,
   });
 }

@@ -5,7 +5,11 @@ import {useRecord, useSaveRecord} from './records';
 import {usePagedList} from './serverQueries';
 
 export function useOperators({q, active} = {}) {
-  return usePagedList({queryKey: ['operators', 'list'], path: '/operators', query: {q, active}});
+  return usePagedList({
+    queryKey: ['operators', 'list'],
+    path: '/operators',
+    query: {q, active},
+  });
 }
 
 export function useOperator(id) {

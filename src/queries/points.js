@@ -4,7 +4,11 @@ import {useRecord, useSaveRecord} from './records';
 import {usePagedList} from './serverQueries';
 
 export function usePoints({q, active} = {}) {
-  return usePagedList({queryKey: ['points', 'list'], path: '/points', query: {q, active}});
+  return usePagedList({
+    queryKey: ['points', 'list'],
+    path: '/points',
+    query: {q, active},
+  });
 }
 
 export function usePoint(id) {

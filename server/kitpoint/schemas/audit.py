@@ -21,4 +21,5 @@ class AuditEntryResponse(Schema):
     actor_name: str | None
     subject_id: UUID | None
     subject_name: str | None = Field(description="The current name; null for an erased employee")
+    item_name: str | None = Field(description="The name of the item that `details.itemId` names")
     details: dict[str, Any]

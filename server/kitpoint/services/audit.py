@@ -29,9 +29,12 @@ def record_audit_entry(
 
 
 def record_update(
-    actor: Operator | None, subject_type: str, subject_id: UUID | None, changed_names: list[str]
+    actor: Operator | None, subject_type: str, subject_id: UUID | None, new_values: dict[str, Any]
 ) -> None:
-    """Log which attributes changed, without their values. An empty list logs nothing."""
-    if changed_names:
-        fields = [to_camel(name) for name in changed_names]
-        record_audit_entry(actor, f"{subject_type}.updated", subject_id, {"fields": fields})
+    """Log the result of `apply_changes`: the attribute names, but no value that may be personal."""
+    if fields := [to_camel(name) for name in new_values if name != "active"]:
+        role = {"role": new_values["role"]} if "role" in new_values else {}
+        record_audit_entry(actor, f"{subject_type}.updated", subject_id, {"fields": fields} | role)
+    if "active" in new_values:
+        verb = "reactivated" if new_values["active"] else "deactivated"
+        record_audit_entry(actor, f"{subject_type}.{verb}", subject_id)

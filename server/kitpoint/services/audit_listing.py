@@ -33,7 +33,11 @@ def list_audit_entries(query: AuditQuery) -> PageResult[AuditEntryResponse]:
         statement = statement.where(build_name_filter(query.q))
     page = paginate(statement, query, AuditEntry.id, descending=True)
     names = load_names(
-        {entry.actor_id for entry in page.items} | {entry.subject_id for entry in page.items}
+        {
+            record_id
+            for entry in page.items
+            for record_id in (entry.actor_id, entry.subject_id, get_item_id(entry))
+        }
     )
     items = [
         AuditEntryResponse(
@@ -44,11 +48,16 @@ def list_audit_entries(query: AuditQuery) -> PageResult[AuditEntryResponse]:
             actor_name=names.get(entry.actor_id),
             subject_id=entry.subject_id,
             subject_name=names.get(entry.subject_id),
+            item_name=names.get(get_item_id(entry)),
             details=entry.details,
         )
         for entry in page.items
     ]
     return PageResult(items, page.next_cursor)
+
+
+def get_item_id(entry: AuditEntry) -> UUID | None:
+    return UUID(entry.details["itemId"]) if "itemId" in entry.details else None
 
 
 def build_name_filter(term: str) -> ColumnElement[bool]:

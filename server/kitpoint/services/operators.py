@@ -38,15 +38,15 @@ def create_operator(actor: Operator | None, fields: OperatorCreate) -> Operator:
 def update_operator(actor: Operator, operator_id: UUID, update: OperatorUpdate) -> Operator:
     admin_ids = lock_active_admins()
     operator = get_record(Operator, operator_id, for_update=True)
-    changed_names = apply_changes(operator, update.get_changes())
+    new_values = apply_changes(operator, update.get_changes())
     if admin_ids == [operator.id] and not (operator.active and operator.is_admin):
         raise ConflictError("last_admin", "The last active administrator must stay one.")
     if not operator.active:
         # Enabling the account again must not revive its old tokens.
         end_all_sessions(operator)
-    if "email" in changed_names:
+    if "email" in new_values:
         db.session.execute(delete(SignInCode).where(SignInCode.operator_id == operator.id))
-    record_update(actor, "operator", operator.id, changed_names)
+    record_update(actor, "operator", operator.id, new_values)
     return operator
 
 

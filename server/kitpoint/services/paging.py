@@ -1,7 +1,7 @@
 """Keyset paging: the cursor holds the sort key of the last row, so every page costs the same."""
 
 import base64
-from collections.abc import Sequence
+from collections.abc import Hashable, Sequence
 from dataclasses import dataclass
 from datetime import date, datetime
 from functools import cache
@@ -18,7 +18,7 @@ from kitpoint.schemas.base import Day, NoNul, PageQuery, Timestamp
 
 type SortColumn = ColumnElement[Any] | QueryableAttribute[Any]
 
-BOUNDED_CURSOR_TYPES: dict[type, Any] = {
+BOUNDED_CURSOR_TYPES: dict[Hashable, Any] = {
     str: Annotated[str, NoNul],
     int: Annotated[int, Field(ge=-(2**63), lt=2**63)],
     date: Day,

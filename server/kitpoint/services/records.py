@@ -22,13 +22,13 @@ def get_record[T: Base](model: type[T], record_id: UUID, *, for_update: bool = F
     return record
 
 
-def apply_changes(record: Base, changes: dict[str, Any]) -> list[str]:
-    """Assign `changes` to `record` and flush. Return the names of the changed attributes."""
-    changed_names = [name for name, value in changes.items() if getattr(record, name) != value]
-    for name in changed_names:
+def apply_changes(record: Base, changes: dict[str, Any]) -> dict[str, Any]:
+    """Assign `changes` to `record` and flush. Return those that differed from its values."""
+    new_values = {name: value for name, value in changes.items() if getattr(record, name) != value}
+    for name, value in new_values.items():
         if name == "active" and isinstance(record, Activatable):
-            record.set_active(changes[name])
+            record.set_active(value)
         else:
-            setattr(record, name, changes[name])
+            setattr(record, name, value)
     db.session.flush()
-    return changed_names
+    return new_values

@@ -1,0 +1,136 @@
+import {number, object, string} from 'yup';
+
+const MAX_NAME_LENGTH = 200;
+const MAX_CODE_LENGTH = 64;
+const MAX_EMAIL_LENGTH = 254;
+const MAX_TEXT_LENGTH = 4000;
+const MAX_SIZE_COUNT = 50;
+const MAX_LIFESPAN_DAYS = 36500;
+// The server's name for the size of an item that has no sizes.
+const ONE_SIZE = 'One size';
+
+const requireText = maxLength => string().trim().required().max(maxLength);
+
+/**
+ * @typedef {object} RecordForm
+ * @property {import('yup').ObjectSchema} schema
+ * @property {(record?: object) => object} toValues Without a record, the values of a new one.
+ * @property {(values: object) => object} toFields The fields that the API takes.
+ */
+
+/** Returns the request fields that `values` changed, so that a save cannot undo another's edit. */
+export function getChangedFields(form, initialValues, values) {
+  const initialFields = form.toFields(initialValues);
+  return Object.fromEntries(
+    Object.entries(form.toFields(values)).filter(
+      ([name, value]) =>
+        JSON.stringify(value) !== JSON.stringify(initialFields[name]),
+    ),
+  );
+}
+
+export function parseSizes(text = '') {
+  const sizes = text.split(/[,;]/).map(size => size.trim());
+  return [...new Set(sizes.filter(Boolean))];
+}
+
+export function listNamedSizes({sizes}) {
+  return sizes.length === 1 && sizes[0] === ONE_SIZE ? [] : sizes;
+}
+
+/** @type {RecordForm} */
+export const itemForm = {
+  schema: object({
+    name: requireText(MAX_NAME_LENGTH),
+    sku: requireText(MAX_CODE_LENGTH),
+    sizes: string()
+      .test(
+        'sizeCount',
+        'too_many',
+        text => parseSizes(text).length <= MAX_SIZE_COUNT,
+      )
+      .test('sizeLength', 'too_long', text =>
+        parseSizes(text).every(size => size.length <= MAX_CODE_LENGTH),
+      ),
+    lifespanDays: number().required().integer().min(1).max(MAX_LIFESPAN_DAYS),
+    certificateNumber: string().trim().max(MAX_CODE_LENGTH),
+  }),
+  toValues: item => ({
+    name: item?.name ?? '',
+    sku: item?.sku ?? '',
+    category: item?.category ?? 'other',
+    sizes: item ? listNamedSizes(item).join(', ') : '',
+    lifespanDays: item?.lifespanDays ?? null,
+    requiresReturn: item?.requiresReturn ?? true,
+    certificateNumber: item?.certificateNumber ?? '',
+    certificateExpiresOn: item?.certificateExpiresOn ?? null,
+  }),
+  toFields: values => ({
+    ...values,
+    sizes: parseSizes(values.sizes),
+    certificateNumber: values.certificateNumber.trim() || null,
+  }),
+};
+
+const requirePairedCoordinate = (otherName, limit) =>
+  number()
+    .nullable()
+    .min(-limit)
+    .max(limit)
+    .test(
+      'paired',
+      'coordinate_missing',
+      (value, {parent}) =>
+        Number.isFinite(value) || !Number.isFinite(parent[otherName]),
+    );
+
+/** @type {RecordForm} */
+export const pointForm = {
+  schema: object({
+    name: requireText(MAX_NAME_LENGTH),
+    code: requireText(MAX_CODE_LENGTH),
+    lat: requirePairedCoordinate('lng', 90),
+    lng: requirePairedCoordinate('lat', 180),
+  }),
+  toValues: ({name = '', code = '', lat = null, lng = null} = {}) => ({
+    name,
+    code,
+    lat,
+    lng,
+  }),
+  toFields: values => values,
+};
+
+/** @type {RecordForm} */
+export const operatorForm = {
+  schema: object({
+    name: requireText(MAX_NAME_LENGTH),
+    email: requireText(MAX_EMAIL_LENGTH).email(),
+  }),
+  toValues: ({name = '', email = '', role = 'operator'} = {}) => ({
+    name,
+    email,
+    role,
+  }),
+  toFields: values => values,
+};
+
+/** @type {RecordForm} */
+export const organisationForm = {
+  schema: object({
+    name: requireText(MAX_NAME_LENGTH),
+    declarationText: requireText(MAX_TEXT_LENGTH),
+    returnDeclarationText: requireText(MAX_TEXT_LENGTH),
+    consentText: requireText(MAX_TEXT_LENGTH),
+  }),
+  toValues: organisation => ({
+    name: organisation.name,
+    timeZone: organisation.timeZone,
+    language: organisation.language,
+    faceMatchingEnabled: organisation.faceMatchingEnabled,
+    declarationText: organisation.declarationText,
+    returnDeclarationText: organisation.returnDeclarationText,
+    consentText: organisation.consentText,
+  }),
+  toFields: values => values,
+};

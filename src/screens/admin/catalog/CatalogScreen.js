@@ -1,0 +1,63 @@
+import {useTranslation} from 'react-i18next';
+import {
+  CategoryIcon,
+  IconButton,
+  ListRow,
+  StatusPill,
+  useDetailSelection,
+} from '../../../components';
+import {listNamedSizes} from '../../../domain/adminForms';
+import {isCertificateExpired} from '../../../domain/kit';
+import {joinParts} from '../../../formatting';
+import {useCatalog} from '../../../queries/catalog';
+import {useToday} from '../../../queries/today';
+import {RecordListScreen} from '../records/RecordListScreen';
+import {ItemDetail} from './ItemDetail';
+
+export function CatalogScreen({navigation}) {
+  const {t} = useTranslation('admin');
+  const selection = useDetailSelection('AdminItem', 'itemId');
+  const importAction = {
+    label: t('catalog.import'),
+    icon: 'file-upload-outline',
+    onPress: () => navigation.navigate('AdminImport', {kind: 'catalog'}),
+  };
+  return (
+    <RecordListScreen
+      kind="catalog"
+      icon="hard-hat"
+      useRecords={useCatalog}
+      selection={selection}
+      Row={ItemRow}
+      renderDetail={itemId => <ItemDetail itemId={itemId} />}
+      headerAction={<IconButton {...importAction} />}
+      emptyAction={importAction}
+    />
+  );
+}
+
+function ItemRow({record: item, ...rowProps}) {
+  const {t} = useTranslation('admin');
+  const today = useToday();
+  const sizeCount = listNamedSizes(item).length;
+  return (
+    <ListRow
+      leading={<CategoryIcon category={item.category} size={44} />}
+      subtitle={joinParts(
+        item.sku,
+        sizeCount > 0 && t('catalog.sizeCount', {count: sizeCount}),
+        t('catalog.dayCount', {count: item.lifespanDays}),
+      )}
+      trailing={
+        isCertificateExpired(item, {today}) && (
+          <StatusPill
+            tone="warning"
+            icon="certificate-outline"
+            label={t('catalog.expired')}
+          />
+        )
+      }
+      {...rowProps}
+    />
+  );
+}

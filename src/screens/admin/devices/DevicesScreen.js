@@ -1,0 +1,95 @@
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {
+  IconBadge,
+  ListRow,
+  ListScreen,
+  StatusPill,
+  TwoPane,
+  useDetailSelection,
+  useSearch,
+} from '../../../components';
+import {getDeviceState} from '../../../domain/siteStatus';
+import {formatDeviceCode, joinParts, useFormat} from '../../../formatting';
+import {useDevices} from '../../../queries/devices';
+import {selectDevice} from '../../../store/deviceSlice';
+import {DeviceDetail} from './DeviceDetail';
+import {DeviceStatePill} from './DeviceStatePill';
+import {DEVICE_STATES} from './deviceStates';
+
+export function DevicesScreen() {
+  const {t} = useTranslation('admin');
+  const search = useSearch();
+  const selection = useDetailSelection('AdminDevice', 'deviceId');
+  const devices = useDevices({q: search.term});
+
+  const list = (
+    <ListScreen
+      title={t('titles.devices')}
+      search={search}
+      searchPlaceholder={t('devices.search')}
+      query={devices}
+      getSectionTitle={device =>
+        t(`devices.sections.${DEVICE_STATES[getDeviceState(device)].section}`)
+      }
+      empty={{
+        icon: 'tablet-cellphone',
+        title: t('devices.emptyTitle'),
+        message: t('devices.emptyMessage'),
+      }}
+      renderRow={device => (
+        <DeviceRow
+          device={device}
+          selected={device.id === selection.selectedId}
+          onPress={() => selection.openDetail(device.id)}
+        />
+      )}
+    />
+  );
+
+  return (
+    <TwoPane
+      selection={selection}
+      list={list}
+      renderDetail={deviceId => <DeviceDetail deviceId={deviceId} />}
+      placeholder={{icon: 'tablet-cellphone', title: t('devices.choose')}}
+    />
+  );
+}
+
+function DeviceRow({device, ...rowProps}) {
+  const {t} = useTranslation('admin');
+  const format = useFormat();
+  const isThisDevice = useSelector(selectDevice)?.id === device.id;
+  const state = getDeviceState(device);
+  const lastSeen =
+    device.lastSeenAt && format.formatRelativeTime(device.lastSeenAt);
+  const queuedPill = device.pendingCount > 0 && (
+    <StatusPill
+      tone="warning"
+      icon="cloud-off-outline"
+      label={t('devices.queuedCount', {count: device.pendingCount})}
+    />
+  );
+  return (
+    <ListRow
+      chevron
+      leading={
+        <IconBadge icon="tablet-cellphone" tone={DEVICE_STATES[state].tone} />
+      }
+      title={
+        isThisDevice
+          ? t('devices.thisDevice', {name: device.name})
+          : device.name
+      }
+      subtitle={joinParts(
+        device.pointName,
+        state === 'pending' ? formatDeviceCode(device.id) : lastSeen,
+      )}
+      trailing={
+        state === 'approved' ? queuedPill : <DeviceStatePill device={device} />
+      }
+      {...rowProps}
+    />
+  );
+}

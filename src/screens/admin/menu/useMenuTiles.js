@@ -1,0 +1,126 @@
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../../formatting';
+
+/**
+ * Returns the props of each MenuTile, with the `routeName` that it opens.
+ * A figure that has not loaded leaves its tile with a description instead.
+ */
+export function useMenuTiles({counts, overview, reviewCount}) {
+  const {t} = useTranslation('admin');
+  const format = useFormat();
+
+  const formatCount = (name, count) =>
+    count === undefined ? undefined : t(`menu.counts.${name}`, {count});
+  const buildBadge = (name, count, tone) =>
+    count > 0 && {label: t(`menu.badges.${name}`, {count}), tone};
+  const {equippedCount, employeeCount} = overview?.fullyEquipped ?? {};
+
+  const tiles = [
+    {
+      name: 'overview',
+      routeName: 'AdminOverview',
+      icon: 'chart-box-outline',
+      accent: 'blue',
+      subtitle:
+        employeeCount > 0 &&
+        t('menu.fullyEquipped', {
+          share: format.formatPercent(equippedCount / employeeCount),
+        }),
+    },
+    {
+      name: 'employees',
+      routeName: 'AdminEmployees',
+      icon: 'account-hard-hat',
+      accent: 'purple',
+      subtitle: formatCount('employees', counts?.activeEmployeeCount),
+    },
+    {
+      name: 'catalog',
+      routeName: 'AdminCatalog',
+      icon: 'hard-hat',
+      accent: 'yellow',
+      subtitle: formatCount('items', counts?.activeItemCount),
+    },
+    {
+      name: 'points',
+      routeName: 'AdminPoints',
+      icon: 'warehouse',
+      accent: 'green',
+      subtitle: formatCount('points', counts?.activePointCount),
+      badge: buildBadge('low', overview?.lowStockCount, 'warning'),
+    },
+    {
+      name: 'devices',
+      routeName: 'AdminDevices',
+      icon: 'tablet-cellphone',
+      accent: 'orange',
+      subtitle: formatCount('devices', counts?.approvedDeviceCount),
+      badge: buildBadge('waiting', counts?.waitingDeviceCount, 'error'),
+    },
+    {
+      name: 'movements',
+      routeName: 'AdminMovements',
+      icon: 'swap-horizontal',
+      accent: 'sky',
+    },
+    {
+      name: 'review',
+      routeName: 'AdminReview',
+      icon: 'clipboard-alert-outline',
+      accent: 'pink',
+      subtitle: reviewCount === 0 && t('menu.nothingWaiting'),
+      badge: buildBadge('waiting', reviewCount, 'error'),
+    },
+    {
+      name: 'requirements',
+      routeName: 'AdminRequirements',
+      icon: 'clipboard-check-outline',
+      accent: 'green',
+    },
+    {
+      name: 'operators',
+      routeName: 'AdminOperators',
+      icon: 'account-key-outline',
+      accent: 'purple',
+      subtitle: formatCount('operators', counts?.activeOperatorCount),
+    },
+    {
+      name: 'dataRequests',
+      routeName: 'AdminDataRequests',
+      icon: 'shield-account-outline',
+      accent: 'grey',
+      subtitle: counts?.openDeletionRequestCount === 0 && t('menu.noneOpen'),
+      badge: buildBadge('open', counts?.openDeletionRequestCount, 'warning'),
+    },
+    {
+      name: 'imports',
+      routeName: 'AdminImport',
+      icon: 'file-upload-outline',
+      accent: 'sky',
+    },
+    {
+      name: 'exports',
+      routeName: 'AdminExports',
+      icon: 'tray-arrow-down',
+      accent: 'yellow',
+    },
+    {
+      name: 'organisation',
+      routeName: 'AdminOrganisation',
+      icon: 'domain',
+      accent: 'orange',
+    },
+    {
+      name: 'auditLog',
+      routeName: 'AdminAuditLog',
+      icon: 'clipboard-text-clock-outline',
+      accent: 'grey',
+    },
+  ];
+
+  return tiles.map(({name, subtitle, ...tile}) => ({
+    ...tile,
+    title: t(`titles.${name}`),
+    subtitle: subtitle || t(`menu.descriptions.${name}`),
+  }));
+}

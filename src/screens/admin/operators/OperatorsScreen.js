@@ -1,0 +1,48 @@
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {
+  Avatar,
+  ListRow,
+  StatusPill,
+  useDetailSelection,
+} from '../../../components';
+import {useOperators} from '../../../queries/operators';
+import {selectOperator} from '../../../store/sessionSlice';
+import {RecordListScreen} from '../records/RecordListScreen';
+import {OperatorDetail} from './OperatorDetail';
+
+export function OperatorsScreen() {
+  const selection = useDetailSelection('AdminOperator', 'operatorId');
+  return (
+    <RecordListScreen
+      kind="operators"
+      icon="account-key-outline"
+      useRecords={useOperators}
+      selection={selection}
+      Row={OperatorRow}
+      renderDetail={operatorId => <OperatorDetail operatorId={operatorId} />}
+    />
+  );
+}
+
+function OperatorRow({record: operator, title, ...rowProps}) {
+  const {t} = useTranslation('admin');
+  const isSignedInOperator = useSelector(selectOperator)?.id === operator.id;
+  return (
+    <ListRow
+      leading={<Avatar name={operator.name} />}
+      title={isSignedInOperator ? t('operators.you', {name: title}) : title}
+      subtitle={operator.email}
+      trailing={
+        operator.role === 'admin' && (
+          <StatusPill
+            tone="primary"
+            icon="shield-account-outline"
+            label={t('operators.adminBadge')}
+          />
+        )
+      }
+      {...rowProps}
+    />
+  );
+}

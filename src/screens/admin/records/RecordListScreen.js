@@ -1,0 +1,98 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  ChipGroup,
+  ListScreen,
+  StatusPill,
+  TwoPane,
+  useSearch,
+} from '../../../components';
+import {NEW_RECORD_ID} from './RecordLoader';
+
+const ACTIVE_BY_FILTER = {all: undefined, active: true, inactive: false};
+
+/**
+ * A searchable list of records that can be added and deactivated, beside the selected one on a tablet.
+ * `kind` (catalog, points or operators) selects the texts; `useRecords({q, active})` is the paged query.
+ */
+export function RecordListScreen({
+  kind,
+  icon,
+  useRecords,
+  selection,
+  Row,
+  renderDetail,
+  headerAction,
+  emptyAction,
+}) {
+  const {t} = useTranslation('admin');
+  const search = useSearch();
+  const [filter, setFilter] = useState('all');
+  const records = useRecords({
+    q: search.term,
+    active: ACTIVE_BY_FILTER[filter],
+  });
+  const addAction = {
+    label: t(`lists.${kind}.add`),
+    icon: 'plus',
+    onPress: () => selection.openDetail(NEW_RECORD_ID),
+  };
+
+  const list = (
+    <ListScreen
+      title={t(`titles.${kind}`)}
+      search={search}
+      searchPlaceholder={t(`lists.${kind}.search`)}
+      headerAction={headerAction}
+      addAction={addAction}
+      filters={
+        <ChipGroup
+          scroll
+          label={t('filter')}
+          options={Object.keys(ACTIVE_BY_FILTER).map(value => ({
+            value,
+            label: t(`common:${value}`),
+          }))}
+          value={filter}
+          onChange={setFilter}
+        />
+      }
+      query={records}
+      isFiltered={filter !== 'all'}
+      empty={{
+        icon,
+        title: t(`lists.${kind}.emptyTitle`),
+        message: t(`lists.${kind}.emptyMessage`),
+        action: addAction,
+        secondaryAction: emptyAction,
+      }}
+      renderRow={record => (
+        <Row
+          chevron
+          record={record}
+          title={record.name}
+          selected={record.id === selection.selectedId}
+          onPress={() => selection.openDetail(record.id)}
+          {...(!record.active && {
+            trailing: (
+              <StatusPill
+                tone="neutral"
+                icon="pause-circle-outline"
+                label={t('common:inactive')}
+              />
+            ),
+          })}
+        />
+      )}
+    />
+  );
+
+  return (
+    <TwoPane
+      selection={selection}
+      list={list}
+      renderDetail={renderDetail}
+      placeholder={{icon, title: t(`lists.${kind}.choose`)}}
+    />
+  );
+}
