@@ -1,20 +1,13 @@
-import {
-  focusManager,
-  onlineManager,
-  QueryClientProvider,
-} from '@tanstack/react-query';
+import {focusManager, QueryClientProvider} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {AppState} from 'react-native';
 import {Provider} from 'react-redux';
 import {ServicesContext} from './ServicesContext';
 
-/** Runs `services` while it is mounted, and tells them and react-query about foreground and network changes. */
+/** Runs `services` while it is mounted, and tells them and react-query about foreground changes. */
 export function ServicesProvider({services, children}) {
   useEffect(() => {
     services.start();
-    const unsubscribeFromNetwork = services.platform.network.subscribe(
-      isOnline => onlineManager.setOnline(isOnline),
-    );
     const appStateSubscription = AppState.addEventListener('change', state => {
       const isForeground = state !== 'background';
       focusManager.setFocused(isForeground);
@@ -22,7 +15,6 @@ export function ServicesProvider({services, children}) {
     });
     return () => {
       appStateSubscription.remove();
-      unsubscribeFromNetwork();
       services.stop();
     };
   }, [services]);

@@ -1,3 +1,4 @@
+import {onlineManager} from '@tanstack/react-query';
 import {selectDevice} from '../store/deviceSlice';
 import {
   selectIsSignedIn,
@@ -92,6 +93,7 @@ export function createSync(dependencies) {
 
   function setOnline(isOnline) {
     store.dispatch(syncStatusChanged({isOnline}));
+    onlineManager.setOnline(isOnline);
   }
 
   async function start() {

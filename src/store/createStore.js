@@ -6,6 +6,9 @@ import sessionReducer from './sessionSlice';
 import startupReducer from './startupSlice';
 import syncReducer from './syncSlice';
 
+// The development-only checks time themselves, and their default of 32 ms warns on any busy machine.
+const CHECK_OPTIONS = {warnAfter: 500};
+
 export function createStore() {
   return configureStore({
     reducer: {
@@ -16,5 +19,10 @@ export function createStore() {
       preferences: preferencesReducer,
       movementDraft: movementDraftReducer,
     },
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        immutableCheck: CHECK_OPTIONS,
+        serializableCheck: CHECK_OPTIONS,
+      }),
   });
 }

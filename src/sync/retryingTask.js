@@ -58,6 +58,7 @@ export function createRetryingTask({operation, canRun, onChange}) {
   function resetBackoff() {
     cancelRetry();
     failureCount = 0;
+    error = null;
   }
 
   async function runUnlessBackingOff() {
