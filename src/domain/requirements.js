@@ -1,0 +1,31 @@
+import * as yup from 'yup';
+
+export const MAX_REQUIRED_QTY = 10;
+
+export const newDepartmentSchema = yup.object({
+  department: yup.string().trim().required().max(200),
+  items: yup.array().min(1, 'too_few'),
+});
+
+export function addRequirement(requirements, item) {
+  return [
+    ...requirements,
+    {
+      itemId: item.id,
+      itemName: item.name,
+      category: item.category,
+      isItemActive: item.active,
+      qty: 1,
+    },
+  ];
+}
+
+export function setRequiredQty(requirements, itemId, qty) {
+  return requirements.map(requirement =>
+    requirement.itemId === itemId ? {...requirement, qty} : requirement,
+  );
+}
+
+export function removeRequirement(requirements, itemId) {
+  return requirements.filter(requirement => requirement.itemId !== itemId);
+}

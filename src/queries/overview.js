@@ -1,0 +1,52 @@
+import {keepPreviousData} from '@tanstack/react-query';
+import {usePagedList, useServerQuery} from './serverQueries';
+
+const MAX_PAGE_SIZE = 500;
+
+export function useOverview({pointId = null} = {}) {
+  return useServerQuery({
+    queryKey: ['overview', 'figures', pointId],
+    request: api => api.get('/overview', {params: {query: {pointId}}}),
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function useUnequippedEmployees({department, q}) {
+  return usePagedList({
+    queryKey: ['overview', 'unequippedEmployees'],
+    path: '/overview/unequipped-employees',
+    query: {department, q},
+  });
+}
+
+export function useOverviewAssignments({scope, pointId, q}) {
+  return usePagedList({
+    queryKey: ['overview', 'assignments'],
+    path: '/overview/assignments',
+    query: {scope, pointId, q},
+  });
+}
+
+export function useInactiveEmployees({pointId, q}) {
+  return usePagedList({
+    queryKey: ['overview', 'inactiveEmployees'],
+    path: '/overview/inactive-employees',
+    query: {pointId, q},
+  });
+}
+
+export function useLowStock({pointId, q}) {
+  return usePagedList({
+    queryKey: ['overview', 'lowStock'],
+    path: '/stock',
+    query: {pointId, q, onlyLow: true},
+  });
+}
+
+export function useAllPoints() {
+  return usePagedList({
+    queryKey: ['points', 'all'],
+    path: '/points',
+    query: {limit: MAX_PAGE_SIZE},
+  });
+}

@@ -1,0 +1,46 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StatusPill, useSearch} from '../../../components';
+import {useFormat} from '../../../formatting';
+import {useInactiveEmployees} from '../../../queries/overview';
+import {PointFilter} from './PointFilter';
+import {EmployeeRow} from './EmployeeRow';
+import {FigureListScreen} from './FigureListScreen';
+
+export function InactiveEmployeesScreen({route}) {
+  const {t} = useTranslation('reports');
+  const format = useFormat();
+  const search = useSearch();
+  const [pointId, setPointId] = useState(route.params.pointId);
+  const filters = {pointId, q: search.term};
+  const query = useInactiveEmployees(filters);
+
+  return (
+    <FigureListScreen
+      title={t('inactiveEmployees.title')}
+      search={search}
+      filters={<PointFilter value={pointId} onChange={setPointId} />}
+      exported={{
+        kind: 'assignments',
+        filters: {...filters, scope: 'outstanding'},
+      }}
+      query={query}
+      empty={{
+        icon: 'account-check-outline',
+        title: t('inactiveEmployees.emptyTitle'),
+        message: t('inactiveEmployees.emptyMessage'),
+      }}
+      renderRow={employee => (
+        <EmployeeRow employee={employee}>
+          {employee.assignments.map(assignment => (
+            <StatusPill
+              key={assignment.id}
+              tone="neutral"
+              label={format.formatMovementLines([assignment])}
+            />
+          ))}
+        </EmployeeRow>
+      )}
+    />
+  );
+}

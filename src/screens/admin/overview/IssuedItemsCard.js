@@ -1,0 +1,31 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {Card} from '../../../components';
+import {ColumnChart} from '../../../components/charts/ColumnChart';
+import {useFormat} from '../../../formatting';
+
+export function IssuedItemsCard({days, pointId}) {
+  const {t} = useTranslation('reports');
+  const navigation = useNavigation();
+  const format = useFormat();
+  const title = t('overview.issuedItems');
+  const columns = days.map(({day, qty}) => ({
+    label: format.formatWeekday(day),
+    value: qty,
+  }));
+  const values = columns.map(({label, value}) => `${label} ${value}`);
+
+  return (
+    <Card
+      title={title}
+      aria-label={`${title}: ${values.join(', ')}`}
+      onPress={() =>
+        navigation.navigate('AdminAssignments', {
+          scope: 'recently_issued',
+          pointId,
+        })
+      }>
+      <ColumnChart columns={columns} formatValue={format.formatNumber} />
+    </Card>
+  );
+}

@@ -1,0 +1,108 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {
+  Button,
+  Column,
+  Grid,
+  QueryView,
+  Row,
+  Screen,
+  Skeleton,
+} from '../../../components';
+import {useOverview} from '../../../queries/overview';
+import {useIsWide} from '../../../theme';
+import {PointFilter} from './PointFilter';
+import {DepartmentsCard} from './DepartmentsCard';
+import {HeadlineFigures} from './HeadlineFigures';
+import {IdentificationCard} from './IdentificationCard';
+import {InactiveEmployeesCard} from './InactiveEmployeesCard';
+import {IssuedItemsCard} from './IssuedItemsCard';
+
+export function OverviewScreen() {
+  const {t} = useTranslation('reports');
+  const navigation = useNavigation();
+  const isWide = useIsWide();
+  const [pointId, setPointId] = useState(null);
+  const query = useOverview({pointId});
+
+  const pointFilter = <PointFilter value={pointId} onChange={setPointId} />;
+  const exportButton = (
+    <Button
+      variant="secondary"
+      icon="tray-arrow-down"
+      compact={isWide}
+      label={t('exports.action')}
+      onPress={() => navigation.navigate('AdminExports', {pointId})}
+    />
+  );
+
+  return (
+    <Screen
+      title={t('overview.title')}
+      width="wide"
+      headerAction={
+        <Row>
+          {pointFilter}
+          {isWide && exportButton}
+        </Row>
+      }
+      footer={!isWide && exportButton}
+      onRefresh={query.refetch}>
+      <QueryView query={query} skeleton={<OverviewSkeleton />}>
+        {overview => <OverviewFigures overview={overview} pointId={pointId} />}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function OverviewFigures({overview, pointId}) {
+  const isWide = useIsWide();
+  const Panes = isWide ? Row : Column;
+  const paneStyle = isWide && styles.pane;
+
+  return (
+    <Column>
+      <HeadlineFigures overview={overview} pointId={pointId} />
+      <Panes style={isWide && styles.panes}>
+        <Column style={paneStyle}>
+          <IssuedItemsCard days={overview.issuedPerDay} pointId={pointId} />
+          {isWide && <IdentificationCard overview={overview} />}
+        </Column>
+        <Column style={paneStyle}>
+          <DepartmentsCard
+            departments={overview.departments}
+            isPointSelected={pointId !== null}
+          />
+          <InactiveEmployeesCard
+            employeeCount={overview.inactiveEmployeeCount}
+            pointId={pointId}
+          />
+          {!isWide && <IdentificationCard overview={overview} />}
+        </Column>
+      </Panes>
+    </Column>
+  );
+}
+
+function OverviewSkeleton() {
+  const isWide = useIsWide();
+  return (
+    <Column>
+      <Grid columns={isWide ? 4 : 2}>
+        <Skeleton height={78} />
+        <Skeleton height={78} />
+        <Skeleton height={78} />
+        <Skeleton height={78} />
+      </Grid>
+      <Skeleton height={216} />
+      <Skeleton height={180} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: {alignItems: 'flex-start'},
+  pane: {flex: 1},
+});
