@@ -43,7 +43,7 @@ export default defineConfig({
     locale: 'en-GB',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: {executablePath: findChromium()},
+    launchOptions: {executablePath: findChromium(), args: ['--disable-gpu']},
   },
   projects: [
     {name: 'tests', testIgnore: 'screens/**'},

@@ -1,4 +1,5 @@
 const path = require('node:path');
+const {setTimeout} = require('node:timers/promises');
 const concurrently = require('concurrently');
 const logins = require('./seed/logins.json');
 const {
@@ -14,6 +15,8 @@ const {
   SERVER_DIRECTORY,
 } = require('./stack/createStack');
 const {findMissingPrerequisites} = require('./stack/findMissingPrerequisites');
+
+const METRO_URL = 'http://localhost:8081';
 
 const stack = createStack({
   databaseName: 'kitpoint_dev',
@@ -31,12 +34,21 @@ function prepareDatabase() {
   seedDemoSite(stack);
 }
 
-function printAddresses() {
+async function waitUntilServing(url) {
+  while (!(await fetch(url).catch(() => null))?.ok) {
+    await setTimeout(500);
+  }
+}
+
+/** Prints last, so that the processes' start-up output does not bury it. */
+async function printAddresses() {
+  await waitUntilServing(`${stack.urls.preview}/health`);
+  await waitUntilServing(`${METRO_URL}/status`);
   console.log(`
   Preview        ${stack.urls.preview}/preview/
   Mailbox        ${stack.urls.mailbox}  (sign-in codes arrive here)
   API            ${stack.urls.api}
-  Metro          http://localhost:8081
+  Metro          ${METRO_URL}
 
   Administrator  ${logins.admin.email}
   Operator       ${logins.operator.email}
@@ -77,5 +89,8 @@ if (problems.length > 0) {
   process.exit(1);
 }
 prepareDatabase();
+startProcesses().then(
+  () => process.exit(0),
+  () => process.exit(1),
+);
 printAddresses();
-startProcesses().catch(() => process.exit(1));

@@ -9,7 +9,6 @@ export default defineConfig({
   root,
   base: '/preview/',
   publicDir: `${DATA_DIRECTORY}/public`,
-  cacheDir: `${DATA_DIRECTORY}/vite`,
   clearScreen: false,
   plugins: [rnw()],
   build: {

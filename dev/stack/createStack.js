@@ -45,7 +45,7 @@ function createStack({databaseName, ports, apiHost = '127.0.0.1'}) {
     mailpit: `mailpit --quiet --disable-version-check --smtp-disable-rdns --listen 127.0.0.1:${ports.mailbox} --smtp 127.0.0.1:${ports.smtp}`,
     api: `gunicorn --bind ${apiHost}:${ports.api} 'kitpoint:create_app()'`,
     worker:
-      'celery --app kitpoint.worker worker --pool solo --without-mingle --without-gossip',
+      'celery --quiet --app kitpoint.worker worker --pool solo --without-mingle --without-gossip',
   };
 
   return {databaseName, dataDirectory, ports, urls, env, commands};
