@@ -1,7 +1,8 @@
 import pytest
 
 from tests.support.client import create_client
-from tests.support.factories import create_admin, create_device, create_point
+from tests.support.factories import create_admin, create_device, create_item, create_point
+from tests.support.movement_factories import create_stock, post_stock_entry
 
 
 def list_entries(client, **query):
@@ -65,3 +66,17 @@ def test_log_is_filtered_by_actor_subject_or_type(admin_client, query):
     admin_client.patch("/organisation", json={"name": "Acme"})
 
     assert [entry["action"] for entry in list_entries(admin_client, **query)] == ["point.created"]
+
+
+def test_deactivation_has_its_own_action(admin_client):
+    admin_client.patch(f"/points/{create_point().id}", json={"active": False})
+
+    assert [entry["action"] for entry in list_entries(admin_client)] == ["point.deactivated"]
+
+
+def test_stock_entry_names_its_item(admin_client):
+    stock = create_stock(create_point(), create_item(name="Helmet"))
+
+    post_stock_entry(admin_client, stock, "count", 3)
+
+    assert list_entries(admin_client)[0]["itemName"] == "Helmet"

@@ -15,7 +15,7 @@ from kitpoint.api.routing import Operation, get_operation
 from kitpoint.schemas.base import ErrorResponse
 
 type Json = dict[str, Any]
-type References = dict[tuple[type[BaseModel], JsonSchemaMode], Json]
+type References = dict[tuple[Any, JsonSchemaMode], Json]
 
 PATH_VARIABLE = re.compile(r"<(?:[^>]+:)?(\w+)>")
 REQUEST_CONTENT_TYPES = {"body": "application/json", "form": "multipart/form-data"}

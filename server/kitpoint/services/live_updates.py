@@ -74,11 +74,14 @@ class ChangePublisher:
             if change in self._queued_changes:
                 return
             self._queued_changes.add(change)
-        self._executor.submit(self._emit, change)
+        self._executor.submit(self._emit_queued, change)
 
-    def _emit(self, change: Change) -> None:
+    def _emit_queued(self, change: Change) -> None:
         with self._lock:
             self._queued_changes.remove(change)
+        self.emit(change)
+
+    def emit(self, change: Change) -> None:
         self._socketio.emit("changed", {"resource": change.resource}, to=change.get_rooms())
 
 

@@ -18,7 +18,7 @@ from kitpoint.schemas.base import Day, NoNul, PageQuery, Timestamp
 
 type SortColumn = ColumnElement[Any] | QueryableAttribute[Any]
 
-BOUNDED_CURSOR_TYPES: dict[Hashable, Any] = {
+BOUNDED_CURSOR_TYPES: dict[Any, Any] = {
     str: Annotated[str, NoNul],
     int: Annotated[int, Field(ge=-(2**63), lt=2**63)],
     date: Day,
@@ -80,5 +80,5 @@ def decode_cursor(cursor: str, order_by: Sequence[SortColumn]) -> list[ColumnEle
 
 
 @cache
-def get_adapter(python_type: type) -> TypeAdapter[Any]:
+def get_adapter(python_type: Hashable) -> TypeAdapter[Any]:
     return TypeAdapter(BOUNDED_CURSOR_TYPES.get(python_type, python_type))

@@ -30,6 +30,9 @@ class ApiClient(FlaskClient):
         self.validate_response(response)
         return response
 
+    def get_socket_credentials(self):
+        return {"accessToken": self.access_token, "deviceToken": self.device and self.device.token}
+
     def validate_response(self, response):
         request = MockRequest("http://localhost", response.request.method, response.request.path)
         try:
