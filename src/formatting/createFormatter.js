@@ -3,9 +3,10 @@ import 'moment/locale/pt-br';
 
 import moment from 'moment-timezone';
 
+import {formatItemName, ONE_SIZE} from './text';
+
 const DAY_FORMAT = 'YYYY-MM-DD';
 const DAY_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
-const ONE_SIZE = 'One size';
 
 /**
  * Returns formatting functions for one language and time zone.
@@ -55,7 +56,7 @@ export function createFormatter({t, language, timeZone}) {
       return t('common:itemCount', {count: shownLines.length});
     }
     const [{itemName, size, qty}] = shownLines;
-    const name = size === ONE_SIZE ? itemName : `${itemName} ${size}`;
+    const name = formatItemName(itemName, size);
     return qty > 1 ? `${qty} × ${name}` : name;
   }
 

@@ -1,4 +1,5 @@
 import {NAMESPACES} from '../translations';
+import {formatItemName} from './text';
 
 // Keyed by the name of the yup test that failed.
 const VALIDATION_KEYS = {
@@ -29,7 +30,10 @@ function findMessage(code, details, t) {
   ];
   // `replace` keeps server-sent details from being read as i18next options.
   const message = t(keys, {
-    replace: details ?? {},
+    replace: {
+      item: formatItemName(details?.itemName, details?.size),
+      ...details,
+    },
     count: details?.count,
     defaultValue: '',
   });

@@ -1,3 +1,10 @@
+/** The size that the server gives an item without sizes. */
+export const ONE_SIZE = 'One size';
+
+export function formatItemName(itemName, size) {
+  return size && size !== ONE_SIZE ? `${itemName} ${size}` : itemName;
+}
+
 export function joinParts(...parts) {
   return parts.filter(Boolean).join(' · ');
 }

@@ -1,20 +1,19 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {createTestPlatform} from '../../dev/testing/createTestPlatform';
 import {VALID_CODE} from '../support/defaultRoutes';
+import {enterText, pressButton} from '../support/interactions';
 import {renderApp} from '../support/renderApp';
 import {replyWithError} from '../support/replies';
 
 const EMAIL = 'dana@example.com';
 
-const pressButton = name => fireEvent.press(screen.getByRole('button', {name}));
-
-function submitEmail(email) {
-  fireEvent.changeText(screen.getByLabelText('Work email'), email);
-  pressButton('Send code');
+async function submitEmail(email) {
+  await enterText('Work email', email);
+  await pressButton('Send code');
 }
 
 async function submitCode(code) {
-  fireEvent.changeText(await screen.findByLabelText('Six-digit code'), code);
+  await enterText('Six-digit code', code);
 }
 
 function dropConnection() {
@@ -24,7 +23,7 @@ function dropConnection() {
 test('a correct code leads an unbound device to Point Binding', async () => {
   await renderApp({signedIn: false});
 
-  submitEmail(EMAIL);
+  await submitEmail(EMAIL);
   await submitCode(VALID_CODE);
 
   expect(await screen.findByText('Choose this device’s point')).toBeVisible();
@@ -33,7 +32,7 @@ test('a correct code leads an unbound device to Point Binding', async () => {
 test('a pasted code may contain spaces', async () => {
   await renderApp({signedIn: false});
 
-  submitEmail(EMAIL);
+  await submitEmail(EMAIL);
   await submitCode(` ${VALID_CODE.slice(0, 3)} ${VALID_CODE.slice(3)}`);
 
   expect(await screen.findByText('Choose this device’s point')).toBeVisible();
@@ -42,7 +41,7 @@ test('a pasted code may contain spaces', async () => {
 test('a malformed email is reported without a request', async () => {
   const {server} = await renderApp({signedIn: false});
 
-  submitEmail('dana');
+  await submitEmail('dana');
 
   expect(await screen.findByText(/^Enter an email like/)).toBeVisible();
   expect(server.getRequests('POST /auth/code/request')).toEqual([]);
@@ -51,7 +50,7 @@ test('a malformed email is reported without a request', async () => {
 test('a wrong code is reported and cleared for the next try', async () => {
   await renderApp({signedIn: false});
 
-  submitEmail(EMAIL);
+  await submitEmail(EMAIL);
   await submitCode('000001');
 
   expect(await screen.findByText(/^Wrong code/)).toBeVisible();
@@ -64,7 +63,7 @@ test('a disabled account is reported after the code', async () => {
     replyWithError(403, 'account_disabled'),
   );
 
-  submitEmail(EMAIL);
+  await submitEmail(EMAIL);
   await submitCode(VALID_CODE);
 
   expect(await screen.findByText(/^Account disabled/)).toBeVisible();
@@ -74,7 +73,7 @@ test('without a network, sign-in says that it needs one', async () => {
   const {server} = await renderApp({signedIn: false});
   server.on('POST /auth/code/request', dropConnection);
 
-  submitEmail(EMAIL);
+  await submitEmail(EMAIL);
 
   expect(
     await screen.findByText('No connection: sign-in needs network'),
@@ -84,12 +83,12 @@ test('without a network, sign-in says that it needs one', async () => {
 test('a code that did not reach the server is sent again without retyping', async () => {
   const {server} = await renderApp({signedIn: false});
   const restoreConnection = server.on('POST /auth/code/verify', dropConnection);
-  submitEmail(EMAIL);
+  await submitEmail(EMAIL);
   await submitCode(VALID_CODE);
   await screen.findByRole('button', {name: 'Try again'});
 
   restoreConnection();
-  pressButton('Try again');
+  await pressButton('Try again');
 
   expect(await screen.findByText('Choose this device’s point')).toBeVisible();
 });
@@ -97,7 +96,7 @@ test('a code that did not reach the server is sent again without retyping', asyn
 test('a new code cannot be requested right after the first', async () => {
   await renderApp({signedIn: false});
 
-  submitEmail(EMAIL);
+  await submitEmail(EMAIL);
 
   expect(await screen.findByText(/^Send a new code in 0:/)).toBeVisible();
   expect(screen.queryByRole('button', {name: 'Send a new code'})).toBeNull();
@@ -127,15 +126,15 @@ describe('the server address', () => {
     await renderApp({signedIn: false, platform});
   }
 
-  function submitAddress(address) {
-    fireEvent.changeText(screen.getByLabelText('Server address'), address);
-    pressButton('Continue');
+  async function submitAddress(address) {
+    await enterText('Server address', address);
+    await pressButton('Continue');
   }
 
   test('is asked for first when the build has no default', async () => {
     await renderWithoutServer();
 
-    submitAddress('ppe.example.com');
+    await submitAddress('ppe.example.com');
 
     expect(await screen.findByText('Server: ppe.example.com')).toBeVisible();
   });
@@ -143,7 +142,7 @@ describe('the server address', () => {
   test('must be https in a release build', async () => {
     await renderWithoutServer();
 
-    submitAddress('http://ppe.example.com');
+    await submitAddress('http://ppe.example.com');
 
     expect(
       await screen.findByText('The address must start with https://'),

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '../buttons/Button';
-import {ErrorBanner, InlineError} from '../feedback/Banner';
+import {ErrorBanner} from '../feedback/Banner';
 import {Column} from '../layout/Flex';
 import {getFormError} from './useForm';
 
@@ -13,14 +13,12 @@ export function FormFields({form, children}) {
   );
 }
 
-/** The submit button, under a notice of what stopped the last submission. */
+/** The submit button, under the error of the last submission. */
 export function FormActions({form, submitLabel, destructive = false}) {
   const {t} = useTranslation();
-  const hasInvalidFields = form.submitCount > 0 && !form.isValid;
   return (
     <>
       <ErrorBanner error={getFormError(form)} />
-      {hasInvalidFields && <InlineError message={t('validation.summary')} />}
       <Button
         label={submitLabel ?? t('save')}
         variant={destructive ? 'danger' : 'primary'}

@@ -1,9 +1,11 @@
 import {FormikProvider} from 'formik';
+import {useTranslation} from 'react-i18next';
 
+import {InlineError} from '../feedback/Banner';
 import {Screen} from '../layout/Screen';
 import {FormActions, FormFields} from './FormContent';
 import {UnsavedChangesGuard} from './UnsavedChangesGuard';
-import {useForm} from './useForm';
+import {hasFieldErrors, useForm} from './useForm';
 
 /** A Screen of fields with a pinned submit button. `children` may be a function of the form. */
 export function FormScreen({
@@ -14,11 +16,20 @@ export function FormScreen({
   children,
   ...screenProps
 }) {
+  const {t} = useTranslation();
   const form = useForm({initialValues, validationSchema, onSubmit});
   return (
     <FormikProvider value={form}>
       <Screen
-        footer={<FormActions form={form} submitLabel={submitLabel} />}
+        footer={
+          <>
+            {/* The fields in question may be scrolled out of view. */}
+            {hasFieldErrors(form) && (
+              <InlineError message={t('validation.summary')} />
+            )}
+            <FormActions form={form} submitLabel={submitLabel} />
+          </>
+        }
         {...screenProps}>
         <FormFields form={form}>{children}</FormFields>
       </Screen>

@@ -1,4 +1,4 @@
-import {getIn, useField, useFormikContext} from 'formik';
+import {useField, useFormikContext} from 'formik';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -13,18 +13,14 @@ import {TextInput} from '../inputs/TextInput';
 import {CardList} from '../lists/CardList';
 import {BottomSheet} from '../sheets/BottomSheet';
 import {SelectSheet} from '../sheets/SelectSheet';
+import {getServerFieldCode} from './useForm';
 
-/** Binds one form value. A server error stays beside the field until its value changes. */
+/** Binds one form value, with its validation error or else the server's. */
 export function useFormField(name) {
   const {t} = useTranslation();
-  const {status} = useFormikContext();
   const [{value}, meta, helpers] = useField(name);
-  const serverCode = status?.submitError?.details?.fields?.[name];
-  const hasServerError =
-    serverCode && getIn(status.submittedValues, name) === value;
-  const serverError = hasServerError
-    ? getFieldErrorMessage(serverCode, t)
-    : undefined;
+  const serverCode = getServerFieldCode(useFormikContext(), name);
+  const serverError = serverCode && getFieldErrorMessage(serverCode, t);
   return {
     value,
     error: (meta.touched && meta.error) || serverError,

@@ -50,3 +50,18 @@ export function getFormError({status, values}) {
     fieldNames.length > 0 && fieldNames.every(name => name in values);
   return isShownBesideFields ? null : status?.submitError;
 }
+
+/** Returns the server's error code for the field `name`, until its value changes. */
+export function getServerFieldCode({status, values}, name) {
+  const code = status?.submitError?.details?.fields?.[name];
+  const isUnchanged =
+    code && getIn(status.submittedValues, name) === getIn(values, name);
+  return isUnchanged ? code : undefined;
+}
+
+export function hasFieldErrors(form) {
+  const hasServerError = Object.keys(form.values).some(name =>
+    getServerFieldCode(form, name),
+  );
+  return hasServerError || (form.submitCount > 0 && !form.isValid);
+}

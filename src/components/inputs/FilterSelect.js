@@ -11,6 +11,7 @@ export function FilterSelect({
   valueLabel,
   onChange,
   icon,
+  selected,
   style,
   ...sheetProps
 }) {
@@ -23,6 +24,7 @@ export function FilterSelect({
     <>
       <Chip
         icon={icon}
+        selected={selected}
         label={label}
         aria-label={`${title}: ${label}`}
         trailingIcon="chevron-down"

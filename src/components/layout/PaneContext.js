@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {createContext, useContext} from 'react';
 
-/** Set inside TwoPane: `{ isDetail, coversList, closeDetail, setHasUnsavedChanges }`. */
+/** Set inside TwoPane: `{ isDetail, goBack, closeDetail, setHasUnsavedChanges }`. */
 export const PaneContext = createContext({isDetail: false});
 
 /** Returns a function that closes the current screen, whether it is a route or a detail pane. */

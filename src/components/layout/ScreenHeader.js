@@ -19,7 +19,7 @@ function useGoBack() {
   const route = useContext(NavigationRouteContext);
   const pane = useContext(PaneContext);
   if (pane.isDetail) {
-    return pane.coversList ? pane.closeDetail : null;
+    return pane.goBack;
   }
   const state = navigation?.getState();
   const isPushed = state?.type === 'stack' && state.routes[0].key !== route.key;

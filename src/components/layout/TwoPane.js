@@ -15,29 +15,34 @@ export function useDetailSelection(routeName, paramName) {
   const navigation = useNavigation();
   const isWide = useIsWide();
   const [selectedId, setSelectedId] = useState(null);
-  const [blockedId, setBlockedId] = useState(null);
+  const [blockedSelection, setBlockedSelection] = useState(null);
   const [hasUnsavedChanges, setHasUnsavedChanges] = useState(false);
   const closeDetail = useCallback(() => setSelectedId(null), []);
 
-  function openDetail(id) {
-    if (!isWide) {
-      navigation.navigate(routeName, {[paramName]: id});
-    } else if (hasUnsavedChanges && id !== selectedId) {
-      setBlockedId(id);
-    } else {
-      setSelectedId(id);
-    }
-  }
+  const requestSelection = useCallback(
+    id => {
+      if (hasUnsavedChanges && id !== selectedId) {
+        setBlockedSelection({id});
+      } else {
+        setSelectedId(id);
+      }
+    },
+    [hasUnsavedChanges, selectedId],
+  );
 
   return {
     selectedId,
-    openDetail,
+    openDetail: id =>
+      isWide
+        ? requestSelection(id)
+        : navigation.navigate(routeName, {[paramName]: id}),
     closeDetail,
+    requestSelection,
     setHasUnsavedChanges,
     discardSheetProps: {
-      visible: blockedId !== null,
-      onClose: () => setBlockedId(null),
-      onDiscard: () => setSelectedId(blockedId),
+      visible: blockedSelection !== null,
+      onClose: () => setBlockedSelection(null),
+      onDiscard: () => setSelectedId(blockedSelection.id),
     },
   };
 }
@@ -49,17 +54,22 @@ export function useDetailSelection(routeName, paramName) {
 export function TwoPane({selection, list, renderDetail, placeholder}) {
   const styles = useStyles();
   const isWide = useIsWide();
-  const {selectedId, closeDetail, setHasUnsavedChanges, discardSheetProps} =
-    selection;
+  const {
+    selectedId,
+    closeDetail,
+    requestSelection,
+    setHasUnsavedChanges,
+    discardSheetProps,
+  } = selection;
   const hasDetail = selectedId !== null;
   const pane = useMemo(
     () => ({
       isDetail: true,
-      coversList: !isWide,
+      goBack: isWide ? null : () => requestSelection(null),
       closeDetail,
       setHasUnsavedChanges,
     }),
-    [isWide, closeDetail, setHasUnsavedChanges],
+    [isWide, requestSelection, closeDetail, setHasUnsavedChanges],
   );
 
   return (
