@@ -65,6 +65,7 @@ function collectReferences(visit) {
     },
   });
   const defaultPrefix = `(${(namespaces.length > 0 ? namespaces : NAMESPACES).join('|')}):`;
+  const words = literals.map(readLiteral).filter(text => /^\w+$/.test(text));
   return literals
     .map(literal => ({
       text: readLiteral(literal),
@@ -75,6 +76,9 @@ function collectReferences(visit) {
       const prefix = reference.text.includes(':') ? '' : defaultPrefix;
       const source = reference.text
         .replaceAll('.', '\\.')
+
+        // A key that starts with an expression would otherwise match a whole namespace.
+        .replace(/(?<=^|:)\*/, `(${words.join('|')})`)
         .replaceAll(WILDCARD, '[^:]+');
       return {...reference, pattern: new RegExp(`^${prefix}${source}$`)};
     });

@@ -32,7 +32,7 @@ export function Avatar({name, uri, size = 44, style}) {
         <Text
           variant="heading"
           color="exchange"
-          allowFontScaling={false}
+          maxFontSizeMultiplier={1}
           style={{fontSize: size * 0.35, lineHeight: size * 0.5}}>
           {getInitials(name)}
         </Text>

@@ -27,6 +27,7 @@ export function Banner({
   const {tones} = useAppTheme();
   return (
     <Touchable
+      accessible
       onPress={onPress}
       style={[styles.banner, {backgroundColor: tones[tone].background}, style]}
       {...touchableProps}>
