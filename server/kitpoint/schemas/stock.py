@@ -21,7 +21,7 @@ class StockEntryCreate(StockRowKey):
     id: UUID = Field(description="Made by the client, so that a resend is recorded once.")
     entry_type: Literal["goods_receipt", "count", "write_off", "transfer"]
     qty: Count
-    destination_point_id: UUID | None = Field(default=None, validate_default=True)
+    destination_point_id: UUID | None = Field(default=None, description="For a transfer only.")
     note: Annotated[str, limit_text(500, min_length=0), NoNul] | None = None
 
     @field_validator("qty")
@@ -30,16 +30,6 @@ class StockEntryCreate(StockRowKey):
         if qty == 0 and info.data.get("entry_type") != "count":
             raise PydanticCustomError("too_small", "Only a count may have qty 0")
         return qty
-
-    @field_validator("destination_point_id")
-    @classmethod
-    def check_destination(cls, destination_id: UUID | None, info: ValidationInfo) -> UUID | None:
-        is_transfer = info.data.get("entry_type") == "transfer"
-        if destination_id is None and is_transfer:
-            raise PydanticCustomError("required", "A transfer needs destinationPointId")
-        if destination_id and (not is_transfer or destination_id == info.data.get("point_id")):
-            raise PydanticCustomError("invalid", "Only a transfer to another point has this field")
-        return destination_id
 
 
 class MinimumQtyUpdate(StockRowKey):

@@ -14,9 +14,9 @@ from kitpoint.models.change_tracking import ChangeTracked
 # Transaction ids compare only within one history of the database. A physical restore or a failover
 # restarts the server; a logical restore, in place or elsewhere, gives the tables new files.
 READ_POSITION = text("""
-    SELECT pg_current_snapshot()::text,
+    SELECT pg_current_snapshot()::text AS snapshot,
            concat_ws(' ', extract(epoch FROM pg_postmaster_start_time()),
-                     pg_relation_filepath('stock'), pg_relation_filepath('movements'))
+                     pg_relation_filepath('stock'), pg_relation_filepath('movements')) AS history_id
 """)
 
 
@@ -44,7 +44,7 @@ class ChangeWindow:
 
 
 def read_database_position() -> DatabasePosition:
-    return DatabasePosition(*db.session.execute(READ_POSITION).one())
+    return DatabasePosition(**db.session.execute(READ_POSITION).one()._asdict())
 
 
 def parse_snapshot(snapshot: str) -> tuple[int, list[int]]:

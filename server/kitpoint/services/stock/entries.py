@@ -96,8 +96,13 @@ def get_stock_key(request: StockRowKey) -> StockKey:
 
 
 def get_destination_key(request: StockEntryCreate) -> StockKey | None:
+    is_transfer = request.entry_type == StockEntryType.TRANSFER
     if request.destination_point_id is None:
+        if is_transfer:
+            raise FieldValidationError({"destinationPointId": "required"})
         return None
+    if not is_transfer or request.destination_point_id == request.point_id:
+        raise FieldValidationError({"destinationPointId": "invalid"})
     if db.session.get(Point, request.destination_point_id) is None:
         raise FieldValidationError({"destinationPointId": "not_found"})
     return StockKey(request.destination_point_id, request.item_id, request.size)

@@ -27,7 +27,6 @@ export function MovementFilters({filters, onChange}) {
   const shared = {filters, onChange};
   const buildOptions = (values, getLabel) =>
     values.map(value => ({value, label: getLabel(value)}));
-  const points = usePoints({limit: 500}).items;
 
   return (
     <ScrollView
@@ -49,11 +48,12 @@ export function MovementFilters({filters, onChange}) {
         title={t('filters.type')}
         options={buildOptions(TYPES, type => t(`common:movementTypes.${type}`))}
       />
-      <OptionFilter
+      <SearchedFilter
         {...shared}
         name="pointId"
+        labelName="pointName"
         title={t('filters.point')}
-        options={points.map(point => ({value: point.id, label: point.name}))}
+        useRecords={usePoints}
       />
       <SearchedFilter
         {...shared}
@@ -102,7 +102,7 @@ function OptionFilter({filters, onChange, name, title, options}) {
   );
 }
 
-/** A filter among too many records to list: `useRecords({q})` searches them on the server. */
+/** A filter by one record: `useRecords({q})` searches them on the server. */
 function SearchedFilter({
   filters,
   onChange,
@@ -115,6 +115,8 @@ function SearchedFilter({
   const search = useSearch();
   const query = useRecords({q: search.term});
   const value = filters[name] ?? null;
+  const label =
+    filters[labelName] ?? query.items.find(({id}) => id === value)?.name;
   const offersAll = query.items.length > 0 && !search.term;
   const items = offersAll
     ? [{id: null, name: t('all')}, ...query.items]
@@ -127,13 +129,15 @@ function SearchedFilter({
       toOption={record => ({
         value: record.id,
         label: record.name,
-        description: record.badgeNo ?? record.sku,
+        description: record.badgeNo ?? record.sku ?? record.code,
       })}
       empty={{icon: 'magnify', title: t('states.noResultsTitle')}}
       value={value}
-      valueLabel={value ? filters[labelName] : title}
+      valueLabel={value ? label : title}
       selected={Boolean(value)}
-      onChange={(id, {label}) => onChange({[name]: id, [labelName]: label})}
+      onChange={(id, option) =>
+        onChange({[name]: id, [labelName]: option.label})
+      }
       style={styles.namedChip}
     />
   );

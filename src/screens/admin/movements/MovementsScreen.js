@@ -26,7 +26,7 @@ export function MovementsScreen({navigation, route}) {
   const updateFilters = changes => setFilters({...filters, ...changes});
 
   // The names only label the filter chips.
-  const {employeeName, itemName, ...queryFilters} = {
+  const {pointName, employeeName, itemName, ...queryFilters} = {
     ...filters,
     q: search.term,
   };

@@ -58,22 +58,30 @@ function ReviewRow({movement, ...props}) {
   const {t} = useTranslation('adminMovements');
   const format = useFormat();
   const isRejected = movement.status === 'rejected';
+  const cause = isRejected
+    ? getRejectionMessage(movement, t)
+    : t('review.mediaMissing');
+  const handover = joinParts(
+    format.formatDayTime(movement.handedOverAt),
+    movement.pointName,
+  );
   return (
     <ListRow
       leading={<MovementTypeIcon type={movement.type} />}
       title={getEmployeeLabel(movement, t)}
       muted={movement.isEmployeeDeleted}
-      subtitle={joinParts(
-        format.formatDayTime(movement.handedOverAt),
-        movement.pointName,
-      )}
+      subtitle={
+        <>
+          {`${handover}\n`}
+          <Text
+            variant="captionStrong"
+            color={isRejected ? 'error' : 'warning'}>
+            {cause}
+          </Text>
+        </>
+      }
       chevron
-      {...props}>
-      <Text variant="captionStrong" color={isRejected ? 'error' : 'warning'}>
-        {isRejected
-          ? getRejectionMessage(movement, t)
-          : t('review.mediaMissing')}
-      </Text>
-    </ListRow>
+      {...props}
+    />
   );
 }

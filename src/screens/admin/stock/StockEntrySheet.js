@@ -62,16 +62,15 @@ export function StockEntrySheet({entry, level, visible, onClose}) {
 
 function DestinationField({sourceId}) {
   const {t} = useTranslation('adminStock');
-  const points = usePoints({active: true, limit: 500});
-  const options = points.items
-    .filter(point => point.id !== sourceId)
-    .map(point => ({value: point.id, label: point.name}));
+  const points = usePoints({active: true});
+  const otherPoints = points.items.filter(point => point.id !== sourceId);
   return (
     <SelectField
       name="destinationPointId"
       label={t('entry.destination')}
       placeholder={t('entry.chooseDestination')}
-      options={options}
+      query={{...points, items: otherPoints}}
+      toOption={point => ({value: point.id, label: point.name})}
       empty={{icon: 'warehouse', title: t('entry.noDestination')}}
     />
   );

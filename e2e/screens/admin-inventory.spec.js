@@ -1,0 +1,215 @@
+import {randomUUID} from 'node:crypto';
+import {openBoundApp, openTab, pressButton, setControls} from '../support/app';
+import {expect, test} from '../support/fixtures';
+import {chooseOption} from '../support/handover';
+import {
+  answerRequests,
+  captureScreen,
+  captureState,
+  failRequests,
+  holdRequests,
+} from '../support/screenshots';
+import {
+  createDeviceClient,
+  createEmployee,
+  readSampleFace,
+  recordMovement,
+} from '../support/siteData';
+
+const TABLET = {width: 1180, height: 820};
+const PHONE = {width: 390, height: 844};
+const EMPTY_PAGE = {items: [], nextCursor: null};
+const LONG_NAME =
+  'Maria Aparecida dos Santos Albuquerque de Vasconcelos Araújo';
+
+test.use({site: 'demo'});
+
+test.beforeEach(async ({page, admin}) => {
+  test.slow();
+  await openBoundApp(page, admin);
+  await openTab(page, 'Admin');
+});
+
+/**
+ * Captures the loading, error, offline and empty states of the screen that
+ * `openScreen` pushes. It must run before the screen has loaded any data.
+ */
+async function captureListStates(page, name, pathname, openScreen) {
+  const release = await holdRequests(page, pathname);
+  await openScreen();
+  await captureState(page, `${name}-loading`);
+  await release();
+  await page.reload();
+  await openTab(page, 'Admin');
+
+  const stopFailing = await failRequests(page, pathname);
+  await openScreen();
+  await expect(page.getByText('That didn’t load')).toBeVisible();
+  await captureState(page, `${name}-error`);
+  await stopFailing();
+
+  await setControls(page, {isOnline: false});
+  await pressButton(page, 'Try again');
+  await expect(page.getByText('This needs the server')).toBeVisible();
+  await captureState(page, `${name}-offline`);
+
+  const stopAnswering = await answerRequests(page, pathname, EMPTY_PAGE);
+  await setControls(page, {isOnline: true});
+  await expect(page.getByText('This needs the server')).toBeHidden();
+  await captureState(page, `${name}-empty`);
+  await stopAnswering();
+  await page.reload();
+  await openTab(page, 'Admin');
+}
+
+async function captureTwoPanes(page, name, rowName) {
+  await page.setViewportSize(TABLET);
+  await page.getByRole('button', {name: rowName}).first().click();
+  await page.waitForLoadState('networkidle');
+  await captureState(page, `${name}.two-panes`);
+  await page.setViewportSize(PHONE);
+}
+
+/** Records an exchange for damage, with a photo, for an employee with a long name. */
+async function recordDamagedExchange(admin) {
+  const [point] = (await admin.get('/points?code=NG-01')).items;
+  const [item] = (await admin.get('/catalog?q=helmet')).items;
+  const {id: employeeId} = await createEmployee(admin, {
+    badgeNo: '09001',
+    name: LONG_NAME,
+  });
+  const device = await createDeviceClient(admin, point);
+  const line = {itemId: item.id, size: 'M'};
+  const issue = await recordMovement(device, {employeeId, lines: [line]});
+  const photo = {id: randomUUID()};
+  const exchange = await recordMovement(device, {
+    type: 'exchange',
+    employeeId,
+    lat: 38.5244,
+    lng: -8.8882,
+    accuracyM: 12,
+    photos: [photo],
+    lines: [
+      {
+        ...line,
+        direction: 'in',
+        reason: 'damage',
+        assignmentId: issue.lines[0].id,
+      },
+      line,
+    ],
+  });
+  const form = new FormData();
+  form.append('file', readSampleFace('faceless'));
+  await device.put(`/movements/${exchange.id}/media/${photo.id}`, form);
+}
+
+test('the stock of a point', async ({page}) => {
+  const openStock = async () => {
+    await pressButton(page, /^Points/);
+    await pressButton(page, /North Gate Store/);
+    await pressButton(page, /^Stock/);
+  };
+  await captureListStates(page, 'admin-stock/levels', '/stock', openStock);
+  await openStock();
+  await expect(
+    page.getByRole('button', {name: /Cut gloves/}).first(),
+  ).toBeVisible();
+  await captureScreen(page, 'admin-stock/levels');
+
+  await pressButton(page, 'Ledger');
+  await expect(page.getByText('Today', {exact: true}).last()).toBeVisible();
+  await captureScreen(page, 'admin-stock/ledger');
+  await pressButton(page, 'Back');
+
+  await chooseOption(page, 'Running low');
+  await captureState(page, 'admin-stock/levels-low');
+  await pressButton(page, /Cut gloves/);
+  await expect(page.getByRole('button', {name: 'Receive'})).toBeVisible();
+  await captureScreen(page, 'admin-stock/level');
+
+  await pressButton(page, 'Receive');
+  await page.getByLabel('Quantity received').fill('30');
+  await captureScreen(page, 'admin-stock/receive', {hasForm: true});
+  await pressButton(page, 'Save');
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await pressButton(page, 'Transfer');
+  await page.getByLabel('Quantity to transfer').fill('500');
+  await pressButton(page, 'Save');
+  await captureState(page, 'admin-stock/transfer-invalid');
+  await pressButton(page, /^To point/);
+  await captureState(page, 'admin-stock/transfer-destination');
+  await chooseOption(page, 'Maintenance Workshop');
+  await page.getByLabel('Quantity to transfer').fill('6');
+  await pressButton(page, 'Save');
+  await expect(page.getByText('Transfer to Maintenance')).toBeVisible();
+
+  await pressButton(page, /^Minimum/);
+  await captureState(page, 'admin-stock/minimum');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Back');
+  await chooseOption(page, 'All items');
+  await captureTwoPanes(page, 'admin-stock/levels', /Cut gloves.*Size M/);
+});
+
+test('movements and their detail', async ({page, admin}) => {
+  await recordDamagedExchange(admin);
+  const openMovements = () => pressButton(page, /^Movements/);
+  await captureListStates(
+    page,
+    'admin-movements/list',
+    '/movements',
+    openMovements,
+  );
+  await openMovements();
+  const rows = page.getByRole('button', {name: /^Maria Aparecida/});
+  await expect(rows).toHaveCount(2);
+  await captureScreen(page, 'admin-movements/list');
+
+  await rows.first().click();
+  await expect(page.getByRole('button', {name: 'Photo 1'})).toBeVisible();
+  await captureScreen(page, 'admin-movements/detail');
+  await page.getByText('Movement ID').scrollIntoViewIfNeeded();
+  await captureState(page, 'admin-movements/detail-record');
+  await pressButton(page, 'Photo 1');
+  await captureState(page, 'admin-movements/photo');
+  await pressButton(page.getByRole('dialog'), 'Close');
+
+  await pressButton(page, 'Reverse');
+  await page.getByLabel('Reason').fill('Recorded for the wrong person');
+  await captureScreen(page, 'admin-movements/reverse', {hasForm: true});
+  await pressButton(page, 'Reverse movement');
+  await expect(page.getByText('Reversed by')).toBeVisible();
+  await captureState(page, 'admin-movements/detail-reversed');
+  await pressButton(page, 'Back');
+
+  await pressButton(page, /^Item/);
+  await captureState(page, 'admin-movements/filter-item');
+  await page.getByRole('radio', {name: /Safety helmet/}).click();
+  await captureState(page, 'admin-movements/list-filtered');
+  await captureTwoPanes(page, 'admin-movements/list', /^Maria Aparecida/);
+});
+
+test('needs review', async ({page}) => {
+  const openReview = () => pressButton(page, /Needs review/);
+  await captureListStates(
+    page,
+    'admin-movements/review',
+    '/movements/review',
+    openReview,
+  );
+  await openReview();
+  await expect(page.getByText(/out of stock/).last()).toBeVisible();
+  await captureScreen(page, 'admin-movements/review');
+
+  await pressButton(page, /out of stock/);
+  await expect(
+    page.getByRole('img', {name: 'Signature'}).first(),
+  ).toBeVisible();
+  await captureScreen(page, 'admin-movements/detail-rejected');
+  await pressButton(page, 'Apply');
+  await pressButton(page, 'Apply movement');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureState(page, 'admin-movements/apply-failed');
+});
