@@ -88,7 +88,9 @@ export function ButtonRow({children, style}) {
   );
 }
 
-const rowStyles = StyleSheet.create({cell: {flexGrow: 1, maxWidth: '100%'}});
+const rowStyles = StyleSheet.create({
+  cell: {flexGrow: 1, minWidth: 92, maxWidth: '100%'},
+});
 
 const useStyles = createThemedStyles(({colors}) => ({
   button: {

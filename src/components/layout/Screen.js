@@ -101,7 +101,7 @@ const useStyles = createThemedStyles(({colors}) => ({
   surface: {backgroundColor: colors.surface},
   column: {width: '100%', alignSelf: 'center', paddingHorizontal: spacing.lg},
   wideGutter: {paddingHorizontal: spacing.xl},
-  header: {gap: spacing.sm, paddingBottom: spacing.md},
+  header: {gap: spacing.md, paddingBottom: spacing.md},
   body: {flexGrow: 1, gap: spacing.md},
   centered: {justifyContent: 'center'},
   footer: {

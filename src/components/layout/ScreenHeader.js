@@ -12,6 +12,9 @@ import {IconButton} from '../buttons/IconButton';
 import {Row} from './Flex';
 import {PaneContext} from './PaneContext';
 
+// The title shares its line with the actions, and does not scroll away.
+const MAX_TITLE_FONT_SCALE = 1.4;
+
 /** Returns the function that leaves the current screen, or null if it has nothing behind it. */
 function useGoBack() {
   // The contexts are read directly because start-up screens render outside a navigator.
@@ -60,7 +63,8 @@ export function ScreenHeader({
             role="heading"
             variant="heading"
             color={color}
-            numberOfLines={2}>
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
             {title}
           </Text>
         )}
