@@ -36,6 +36,23 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 const LONG_NAME =
   'Maria Aparecida dos Santos Albuquerque de Vasconcelos Júnior';
 
+const TORN_GLOVE_PICTURE = `data:image/svg+xml,${encodeURIComponent(`
+  <svg xmlns="http://www.w3.org/2000/svg" width="960" height="1280" viewBox="0 0 96 128">
+    <rect width="96" height="128" fill="#56626e"/>
+    <path d="M37 68V46M45 68V39M53 68V41M61 68V50M38 79L27 65" stroke="#f5cd47" stroke-width="7" stroke-linecap="round"/>
+    <rect x="33.5" y="60" width="31" height="28" rx="7" fill="#f5cd47"/>
+    <rect x="36" y="86" width="26" height="9" rx="2" fill="#2e3640"/>
+    <path d="M43 68l5 2 1 4 6 3-7-1-2-4z" fill="#2e3640"/>
+  </svg>`)}`;
+
+/** Captures the screen on a phone that is on its side. */
+async function captureLandscape(page, name) {
+  const {width, height} = page.viewportSize();
+  await page.setViewportSize({width: height, height: width});
+  await captureState(page, `${name}.landscape`);
+  await page.setViewportSize({width, height});
+}
+
 /** Gives `employee` an overdue helmet, gloves that are due soon, and new boots. */
 async function issueAgedEquipment({deviceClient, kitLines}, employee) {
   const [helmet, gloves, boots] = kitLines;
@@ -72,6 +89,7 @@ test('face capture', async ({page, admin}) => {
   await openBoundApp(page, admin);
   await pressButton(page, 'Identify employee');
   await captureScreen(page, 'identification/capture');
+  await captureLandscape(page, 'identification/capture');
 
   const responsePromise = page.waitForResponse('**/faces/match');
   await pressButton(page, 'Take photo');
@@ -184,6 +202,7 @@ test('issue of a whole kit', async ({page, admin}) => {
   await captureState(page, 'movement/photos-optional');
   await goToStep(page, 'Signature');
   await captureScreen(page, 'movement/signature-kit');
+  await captureLandscape(page, 'movement/signature-kit');
   await pressButton(page, 'Accept');
   await captureState(page, 'movement/signature-required');
   await signAndConfirm(page);
@@ -253,7 +272,7 @@ test('return', async ({page, admin}) => {
   await captureScreen(page, 'movement/items-return');
   await goToStep(page, 'Photos');
   await captureState(page, 'movement/photos-required');
-  await setControls(page, {picture: 'faces/faceless.jpg'});
+  await setControls(page, {picture: TORN_GLOVE_PICTURE});
   await pressButton(page, 'Add photo');
   await captureState(page, 'movement/photo-camera');
   await pressButton(page.getByRole('dialog'), 'Close');

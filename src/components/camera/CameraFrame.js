@@ -2,12 +2,13 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StatusBar, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {createThemedStyles, spacing} from '../../theme';
+import {createThemedStyles, spacing, useIsLargeText} from '../../theme';
 import {Text} from '../basics/Text';
 import {Banner} from '../feedback/Banner';
 import {StateView} from '../feedback/StateView';
 import {Screen} from '../layout/Screen';
 import {ScreenHeader} from '../layout/ScreenHeader';
+import {useIsShortLandscape} from '../layout/useIsShortLandscape';
 import {useCameraPermission} from './useCameraPermission';
 import {ViewfinderGuide} from './ViewfinderGuide';
 
@@ -34,6 +35,8 @@ export function CameraFrame({
   const {t} = useTranslation('identification');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
+  const hasSidePanel = useIsShortLandscape();
   const {permission, openSettings} = useCameraPermission();
   const [hasFailed, setHasFailed] = useState(false);
 
@@ -69,6 +72,11 @@ export function CameraFrame({
     );
   }
 
+  const note = headerNote && (
+    <Text variant="small" color="onCamera" align="center">
+      {headerNote}
+    </Text>
+  );
   const sideInsets = {paddingLeft: insets.left, paddingRight: insets.right};
   return (
     <View style={styles.frame}>
@@ -85,34 +93,31 @@ export function CameraFrame({
           onBack={onClose}
           color="onCamera"
           style={styles.header}
-          action={
-            headerNote && (
-              <Text variant="small" color="onCamera">
-                {headerNote}
-              </Text>
-            )
-          }
+          action={!isLargeText && note}
         />
       </View>
-      <ViewfinderGuide shape={guideShape} tone={guideTone} />
-      <ScrollView
-        style={[styles.scrim, styles.panel]}
-        contentContainerStyle={[sideInsets, {paddingBottom: insets.bottom}]}>
-        <View style={styles.controls}>
-          <View aria-live="polite" style={styles.hint}>
-            <Text variant="heading" color="onCamera" align="center">
-              {hint}
-            </Text>
-            {hintDetail ? (
-              <Text color="onCamera" align="center">
-                {hintDetail}
+      <View style={[styles.body, hasSidePanel && styles.bodyWithSidePanel]}>
+        <ViewfinderGuide shape={guideShape} tone={guideTone} />
+        <ScrollView
+          style={[styles.scrim, hasSidePanel ? styles.sidePanel : styles.panel]}
+          contentContainerStyle={[sideInsets, {paddingBottom: insets.bottom}]}>
+          <View style={styles.controls}>
+            <View aria-live="polite" style={styles.hint}>
+              {isLargeText && note}
+              <Text variant="heading" color="onCamera" align="center">
+                {hint}
               </Text>
-            ) : null}
+              {hintDetail ? (
+                <Text color="onCamera" align="center">
+                  {hintDetail}
+                </Text>
+              ) : null}
+            </View>
+            {notice ? <Banner icon="alert-outline" message={notice} /> : null}
+            {children}
           </View>
-          {notice ? <Banner icon="alert-outline" message={notice} /> : null}
-          {children}
-        </View>
-      </ScrollView>
+        </ScrollView>
+      </View>
     </View>
   );
 }
@@ -121,7 +126,10 @@ const useStyles = createThemedStyles(theme => ({
   frame: {flex: 1, backgroundColor: theme.colors.camera},
   scrim: {backgroundColor: theme.colors.cameraScrim},
   header: {marginHorizontal: spacing.lg, marginVertical: spacing.sm},
+  body: {flex: 1},
+  bodyWithSidePanel: {flexDirection: 'row'},
   panel: {flexGrow: 0},
+  sidePanel: {flex: 1},
   controls: {
     alignSelf: 'center',
     width: '100%',

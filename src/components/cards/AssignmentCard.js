@@ -42,7 +42,6 @@ export function AssignmentCard({
   const appearance = STATUS_APPEARANCES[dueStatus];
   const details = joinParts(
     format.formatSize(assignment.size),
-    assignment.qty > 1 && `× ${assignment.qty}`,
     t('assignment.issued', {date: format.formatDate(assignment.issuedAt)}),
   );
 
@@ -51,7 +50,11 @@ export function AssignmentCard({
       <Row>
         <CategoryIcon category={item.category} />
         <View style={styles.description}>
-          <Text variant="label">{item.name}</Text>
+          <Text variant="label">
+            {assignment.qty > 1
+              ? `${item.name} × ${assignment.qty}`
+              : item.name}
+          </Text>
           <Text variant="caption" color="secondary">
             {details}
           </Text>

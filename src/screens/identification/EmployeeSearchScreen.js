@@ -1,5 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
+import {useSelector} from 'react-redux';
 import {
   Avatar,
   Banner,
@@ -18,11 +20,14 @@ import {useServices} from '../../context/ServicesContext';
 import {MANUAL_IDENTIFICATION} from '../../domain/identification';
 import {getErrorMessage} from '../../formatting';
 import {useRosterSearch} from '../../queries/roster';
+import {selectIsOnline} from '../../store/syncSlice';
 import {SnapshotAgeBanner} from './SnapshotAgeBanner';
 import {useEmployeeSummary} from './useEmployeeSummary';
 
 export function EmployeeSearchScreen({navigation, route}) {
-  const onlyWithoutFace = route.params?.onlyWithoutFace ?? false;
+  const isOnline = useSelector(selectIsOnline);
+  // Offline the camera is no alternative, so everyone is searched.
+  const onlyWithoutFace = isOnline && Boolean(route.params?.onlyWithoutFace);
   const {t} = useTranslation('identification');
   const {roster} = useServices();
   const formatSummary = useEmployeeSummary();
@@ -32,6 +37,7 @@ export function EmployeeSearchScreen({navigation, route}) {
   const [notice, setNotice] = useState(null);
 
   function openEmployee(employee) {
+    Keyboard.dismiss();
     setIsScanning(false);
     changeText('');
     navigation.navigate('EmployeeEquipment', {
@@ -50,6 +56,10 @@ export function EmployeeSearchScreen({navigation, route}) {
     setNotice(null);
   }
 
+  async function isUnknownBadge(text) {
+    return /\d/.test(text) && (await roster.searchEmployees(text)).length === 0;
+  }
+
   async function openBadge(badgeNo) {
     try {
       const employee = await roster.findByBadge(badgeNo);
@@ -57,7 +67,9 @@ export function EmployeeSearchScreen({navigation, route}) {
         setNotice(t('search.hasFace', {name: employee.name}));
       } else if (employee) {
         openEmployee(employee);
-      } else if (isScanning) {
+      } else if (isScanning || (await isUnknownBadge(badgeNo))) {
+        // A reader would append the next badge to the text in the field.
+        search.setText('');
         setNotice(t('search.unknownBadge', {badgeNo}));
       }
     } catch (error) {

@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useReducer} from 'react';
+import {useReducer, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {Button} from '../../components';
@@ -17,6 +17,7 @@ import {useMatchFace} from '../../queries/faceMatch';
 import {selectOrganisation} from '../../store/deviceSlice';
 import {selectIsOnline} from '../../store/syncSlice';
 import {CandidateSheet} from './CandidateSheet';
+import {EmployeeSearchScreen} from './EmployeeSearchScreen';
 
 const FAILED_OUTCOMES = [
   'notRecognised',
@@ -40,24 +41,16 @@ function getHintKey(attempts, {isMatching, isOnline}) {
     : 'ready';
 }
 
-export function FaceCaptureScreen({navigation}) {
+function FaceCapture({navigation}) {
   const {t} = useTranslation('identification');
   const {haptics} = usePlatform();
   const isFocused = useIsFocused();
   const isOnline = useSelector(selectIsOnline);
-  const isMatchingOff = !useSelector(selectOrganisation)?.faceMatchingEnabled;
   const matchFace = useMatchFace();
   const [attempts, dispatch] = useReducer(
     reduceFaceAttempts,
     INITIAL_FACE_ATTEMPTS,
   );
-
-  // The organisation can turn matching off while this screen is open.
-  useEffect(() => {
-    if (isMatchingOff && isFocused) {
-      navigation.replace('EmployeeSearch');
-    }
-  }, [isMatchingOff, isFocused, navigation]);
 
   function matchPhoto(photo) {
     matchFace.mutate(photo, {
@@ -132,5 +125,18 @@ export function FaceCaptureScreen({navigation}) {
         onReject={() => dispatch({type: 'candidatesRejected'})}
       />
     </>
+  );
+}
+
+/** Opens the camera, or manual search at once where no face can be matched. */
+export function FaceCaptureScreen(screenProps) {
+  const isMatchingOn = useSelector(selectOrganisation)?.faceMatchingEnabled;
+  // A connection that comes and goes must not swap the screen under the operator.
+  const [wasOnlineAtOpen] = useState(useSelector(selectIsOnline));
+
+  return isMatchingOn && wasOnlineAtOpen ? (
+    <FaceCapture {...screenProps} />
+  ) : (
+    <EmployeeSearchScreen {...screenProps} />
   );
 }

@@ -7,7 +7,7 @@ import {createThemedStyles, radius, spacing} from '../../theme';
 const GAP_CAUSES = ['missing', 'overdue'];
 
 /** What the employee lacks, with the button that issues all of it. */
-export function KitStatus({equipment, disabled, onIssueKit}) {
+export function KitStatus({equipment, onIssueKit}) {
   const {t} = useTranslation('movement');
   const styles = useStyles();
   const gaps = listKitGaps(equipment);
@@ -52,7 +52,6 @@ export function KitStatus({equipment, disabled, onIssueKit}) {
       <Button
         compact
         label={t('kit.issue', {count: gaps.length})}
-        disabled={disabled}
         onPress={onIssueKit}
       />
     </View>

@@ -4,11 +4,11 @@ import {useSelector} from 'react-redux';
 import {
   Banner,
   Button,
+  ButtonRow,
   Column,
   DetailGrid,
   IconBadge,
   QueryView,
-  Row,
   Screen,
   SuccessMotion,
   SyncBadge,
@@ -17,13 +17,16 @@ import {
 import {MovementLinesCard} from '../../components/cards/MovementLinesCard';
 import {addDueDates} from '../../domain/movementDraft';
 import {getErrorMessage, useFormat} from '../../formatting';
-import {useLocalMovement, useMovementMediaUri} from '../../queries/history';
+import {useLocalMovement} from '../../queries/history';
 import {usePointStock} from '../../queries/roster';
 import {selectIsOnline} from '../../store/syncSlice';
 import {spacing} from '../../theme';
 import {ActivityArea} from './ActivityArea';
 import {SignatureImage} from './SignatureImage';
 import {useIdleReset} from './useIdleReset';
+
+const SAVED_MARK = {icon: 'check-bold', tone: 'success'};
+const FAILED_MARK = {icon: 'alert-outline', tone: 'warning'};
 
 function SyncBanner({movement}) {
   const {t} = useTranslation('movement');
@@ -44,14 +47,10 @@ function SyncBanner({movement}) {
   ) : null;
 }
 
-function ReceiptDetails({movement}) {
+function ReceiptDetails({movement, signatureUri}) {
   const {t} = useTranslation('movement');
   const format = useFormat();
   const items = usePointStock().data?.items ?? [];
-  const {data: signatureUri} = useMovementMediaUri(
-    movement.id,
-    movement.signatureId,
-  );
   const {handedOverAt} = movement;
   const lines = addDueDates(movement.lines, {
     items,
@@ -63,7 +62,10 @@ function ReceiptDetails({movement}) {
     <>
       <Column gap="xs" style={styles.heading}>
         <SuccessMotion style={styles.mark}>
-          <IconBadge icon="check-bold" tone="success" size={96} />
+          <IconBadge
+            {...(movement.syncState === 'failed' ? FAILED_MARK : SAVED_MARK)}
+            size={96}
+          />
         </SuccessMotion>
         <Text variant="display" align="center" role="heading">
           {t(`receipt.titles.${movement.type}`)}
@@ -85,9 +87,9 @@ function ReceiptDetails({movement}) {
               label: t('receipt.sync'),
               value: <SyncBadge state={movement.syncState} />,
             },
-            signatureUri && {
+            {
               label: t('steps.signature'),
-              value: <SignatureImage uri={signatureUri} height={56} />,
+              value: <SignatureImage uri={signatureUri} height={72} />,
             },
           ]}
         />
@@ -100,18 +102,17 @@ function ReceiptDetails({movement}) {
 }
 
 export function ReceiptScreen({navigation, route}) {
-  const {movementId, identification} = route.params;
+  const {movementId, identification, signatureUri} = route.params;
   const {t} = useTranslation('movement');
   const query = useLocalMovement(movementId);
   const recordActivity = useIdleReset();
 
   const footer = (
-    <Row gap="sm" align="stretch">
+    <ButtonRow>
       <Button
         variant="secondary"
         label={t('receipt.sameEmployee')}
         disabled={!query.data}
-        style={styles.button}
         onPress={() =>
           navigation.replace('EmployeeEquipment', {
             employeeId: query.data.employeeId,
@@ -121,17 +122,20 @@ export function ReceiptScreen({navigation, route}) {
       />
       <Button
         label={t('common:next')}
-        style={styles.button}
         onPress={() => navigation.popTo('Tabs', {screen: 'Home'})}
       />
-    </Row>
+    </ButtonRow>
   );
 
   return (
     <ActivityArea onActivity={recordActivity}>
       <Screen leading="none" footer={footer}>
         <QueryView query={query}>
-          {movement => movement && <ReceiptDetails movement={movement} />}
+          {movement =>
+            movement && (
+              <ReceiptDetails movement={movement} signatureUri={signatureUri} />
+            )
+          }
         </QueryView>
       </Screen>
     </ActivityArea>
@@ -141,5 +145,4 @@ export function ReceiptScreen({navigation, route}) {
 const styles = StyleSheet.create({
   heading: {paddingTop: spacing.xl},
   mark: {alignSelf: 'center', marginBottom: spacing.sm},
-  button: {flex: 1},
 });

@@ -15,10 +15,11 @@ async function openFullSearch() {
 }
 
 async function openSearchWithoutFace() {
-  await renderCounter({employees});
+  const app = await renderCounter({employees});
   await press('Identify employee');
   await press('No face on file?');
   await screen.findByText('José Araújo');
+  return app;
 }
 
 function submitText(text) {
@@ -78,6 +79,16 @@ test('an unknown scanned badge is named in a notice', async () => {
   expect(await screen.findByText('Nobody has badge 99999.')).toBeOnTheScreen();
 });
 
+test('an unknown badge from a keyboard-type reader empties the field for the next', async () => {
+  await openFullSearch();
+
+  fireEvent.changeText(screen.getByRole('searchbox'), '99999');
+  await submitText('99999');
+
+  expect(await screen.findByText('Nobody has badge 99999.')).toBeOnTheScreen();
+  expect(screen.getByRole('searchbox')).toHaveDisplayValue('');
+});
+
 test('offline, the screen says how old the list is', async () => {
   await openFullSearch();
 
@@ -89,6 +100,12 @@ describe('"No face on file?"', () => {
     await openSearchWithoutFace();
 
     expect(screen.queryByText('Lena Fischer')).not.toBeOnTheScreen();
+  });
+
+  test('lists everyone once the device is offline', async () => {
+    await setOnline(await openSearchWithoutFace(), false);
+
+    expect(await screen.findByText('Lena Fischer')).toBeOnTheScreen();
   });
 
   test('does not open the badge of an employee with an enrolled face', async () => {

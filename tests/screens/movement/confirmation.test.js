@@ -49,6 +49,21 @@ describe('Confirm', () => {
     expect(await getGlovesQty(app)).toBe(4);
   });
 
+  test("followed at once by Android's back button still shows the receipt", async () => {
+    const pressBack = mockBackButton();
+    const {platform} = await openReview();
+    let finishWrite;
+    jest
+      .spyOn(platform.files, 'writeBase64')
+      .mockReturnValueOnce(new Promise(resolve => (finishWrite = resolve)));
+
+    await press('Confirm');
+    await pressBack();
+    await act(async () => finishWrite());
+
+    expect(await screen.findByText('Equipment issued')).toBeOnTheScreen();
+  });
+
   test('vibrates', async () => {
     const app = await openReview();
 
@@ -131,7 +146,7 @@ describe('the receipt', () => {
     await confirmMovement(app);
 
     expect(
-      await screen.findByText(/^Saved, but not accepted\..*inactive/),
+      await screen.findByText(/^Saved, but not accepted\..*inactive/s),
     ).toBeOnTheScreen();
   });
 

@@ -67,6 +67,6 @@ test('a photo that cannot be stored shows an error and is not counted', async ()
 
   await takePhoto();
 
-  expect(screen.getByText(/could not save/i)).toBeOnTheScreen();
+  expect(screen.getByText(/^This device couldn’t save/)).toBeOnTheScreen();
   expect(screen.getByText('0 of 5')).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import {Banner, Card, Grid, Text} from '../../../components';
@@ -20,19 +21,39 @@ export function ReviewStep({wizard}) {
   const dispatch = useDispatch();
   const {haptics} = usePlatform();
   const confirmMovement = useConfirmMovement();
+  const isConfirmingRef = useRef(false);
   const {draft, equipment} = wizard;
+  const signatureUri = getSignatureUri(draft.signature);
   const isSaving = confirmMovement.isPending || confirmMovement.isSuccess;
 
   function showReceipt(movementId) {
     haptics.notifySuccess();
     // Going back from the receipt must lead Home, not into the finished wizard.
     const [tabsRoute] = navigation.getState().routes;
-    const params = {movementId, identification: draft.identification};
+    const params = {
+      movementId,
+      identification: draft.identification,
+      signatureUri,
+    };
     navigation.reset({
       index: 1,
       routes: [tabsRoute, {name: 'Receipt', params}],
     });
     dispatch(closeDraft());
+  }
+
+  // Awaiting shows the receipt even if Back unmounts this step during the save.
+  async function handleConfirm() {
+    if (isConfirmingRef.current) {
+      return;
+    }
+    isConfirmingRef.current = true;
+    try {
+      showReceipt(await confirmMovement.mutateAsync(buildMovementInput(draft)));
+    } catch {
+      // The banner shows `confirmMovement.error`, and Confirm works again.
+      isConfirmingRef.current = false;
+    }
   }
 
   return (
@@ -44,10 +65,7 @@ export function ReviewStep({wizard}) {
       primaryAction={{
         label: t('review.confirm'),
         loading: isSaving,
-        onPress: () =>
-          confirmMovement.mutate(buildMovementInput(draft), {
-            onSuccess: showReceipt,
-          }),
+        onPress: handleConfirm,
       }}
       header={
         confirmMovement.error && (
@@ -78,7 +96,7 @@ export function ReviewStep({wizard}) {
         <Text variant="caption" color="secondary">
           {draft.signature.declaration}
         </Text>
-        <SignatureImage uri={getSignatureUri(draft.signature)} height={112} />
+        <SignatureImage uri={signatureUri} height={140} />
       </Card>
     </WizardScreen>
   );

@@ -5,6 +5,7 @@ import {useDispatch, useSelector} from 'react-redux';
 import {Text} from '../../../components';
 import {MovementLinesCard} from '../../../components/cards/MovementLinesCard';
 import {SignatureField} from '../../../components/inputs/SignatureField';
+import {useIsShortLandscape} from '../../../components/layout/useIsShortLandscape';
 import {describeLines, getDeclaration} from '../../../domain/movementDraft';
 import {getSignatureUri, isSignatureComplete} from '../../../domain/signature';
 import {getFirstName, joinParts} from '../../../formatting';
@@ -14,14 +15,17 @@ import {spacing} from '../../../theme';
 import {WizardScreen} from './WizardScreen';
 
 const MIN_PAD_HEIGHT = 176;
+// A taller pad would store an image in which the signature is small.
+const MAX_PAD_HEIGHT = 280;
+const MIN_HEIGHT_FOR_HEADING = 700;
 // Everything on the step but the lines, and the height of one line with its icon.
-const FIXED_CONTENT_HEIGHT = 580;
-const ROOMY_LINE_HEIGHT = 64;
+const FIXED_CONTENT_HEIGHT = 560;
+const ROOMY_LINE_HEIGHT = 72;
 
 export function SignatureStep({wizard}) {
   const {t} = useTranslation('movement');
   const dispatch = useDispatch();
-  const {width, height} = useWindowDimensions();
+  const {height} = useWindowDimensions();
   const {draft, equipment} = wizard;
   const {name, badgeNo} = equipment.employee;
   const organisation = useSelector(selectOrganisation);
@@ -30,7 +34,7 @@ export function SignatureStep({wizard}) {
   const fieldRef = useRef(null);
   const [error, setError] = useState(null);
 
-  const isLandscape = width > height;
+  const isLandscape = useIsShortLandscape();
   const isDense =
     FIXED_CONTENT_HEIGHT + draft.lines.length * ROOMY_LINE_HEIGHT > height;
 
@@ -78,9 +82,11 @@ export function SignatureStep({wizard}) {
           tabIndex={0}
           style={isLandscape ? styles.landscapeTerms : styles.terms}
           contentContainerStyle={styles.termsContent}>
-          <Text variant={isDense ? 'heading' : 'title'} role="heading">
-            {t('signature.heading', {name: getFirstName(name)})}
-          </Text>
+          {height >= MIN_HEIGHT_FOR_HEADING && (
+            <Text variant="title" role="heading">
+              {t('signature.heading', {name: getFirstName(name)})}
+            </Text>
+          )}
           <MovementLinesCard
             lines={describeLines(draft.lines, equipment)}
             isDense={isDense}
@@ -106,8 +112,8 @@ const styles = StyleSheet.create({
   content: {flex: 1, gap: spacing.sm, paddingBottom: spacing.md},
   landscapeContent: {flexDirection: 'row', gap: spacing.lg},
   terms: {flexGrow: 0, flexShrink: 1},
-  landscapeTerms: {flex: 2},
+  landscapeTerms: {flex: 1},
   termsContent: {gap: spacing.sm},
-  pad: {minHeight: MIN_PAD_HEIGHT},
-  landscapePad: {flex: 3},
+  pad: {minHeight: MIN_PAD_HEIGHT, maxHeight: MAX_PAD_HEIGHT},
+  landscapePad: {flex: 2},
 });

@@ -4,6 +4,9 @@ import {Text, Touchable} from '../../../components';
 import {WIZARD_STEPS} from '../../../domain/movementDraft';
 import {createThemedStyles, MIN_TARGET_SIZE, spacing} from '../../../theme';
 
+// The four labels share one row.
+const MAX_LABEL_SCALE = 1.2;
+
 /** The wizard's progress. Pressing a completed step goes back to it. */
 export function StepIndicator({currentStep, onSelect}) {
   const {t} = useTranslation('movement');
@@ -26,6 +29,7 @@ export function StepIndicator({currentStep, onSelect}) {
             <Text
               variant="small"
               numberOfLines={1}
+              maxFontSizeMultiplier={MAX_LABEL_SCALE}
               color={isReached ? 'primary' : 'secondary'}>
               {t(`steps.${step}`)}
             </Text>

@@ -38,6 +38,7 @@ export function WizardScreen({
             variant="secondary"
             label={t('common:back')}
             onPress={wizard.goBack}
+            style={styles.secondaryButton}
             {...secondaryAction}
           />
         )}
@@ -76,4 +77,7 @@ export function WizardScreen({
   );
 }
 
-const styles = StyleSheet.create({primaryButton: {flex: 1}});
+const styles = StyleSheet.create({
+  primaryButton: {flex: 1},
+  secondaryButton: {minWidth: '25%'},
+});
