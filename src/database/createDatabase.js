@@ -3,6 +3,8 @@ import {MIGRATIONS} from './migrations';
 
 const DATABASE_NAME = 'kitpoint.db';
 const ENCRYPTION_KEY_STORAGE_KEY = 'databaseKey';
+// With the default 2 MiB, a full fetch writes and encrypts the same index pages many times.
+const CACHE_SIZE_KIB = 16_384;
 
 async function getEncryptionKey({secureStorage, random}) {
   const storedKey = await secureStorage.getItem(ENCRYPTION_KEY_STORAGE_KEY);
@@ -60,6 +62,7 @@ async function connect(platform) {
   try {
     const sql = createExecutor(connection);
     await sql.execute('PRAGMA secure_delete = ON');
+    await sql.execute(`PRAGMA cache_size = -${CACHE_SIZE_KIB}`);
     await migrate(sql);
     return connection;
   } catch (error) {

@@ -11,6 +11,11 @@ export function getDay(instant, timeZone) {
   return formatDay(moment.tz(instant, timeZone));
 }
 
+/** Returns the start of the day that contains `instant`, in epoch milliseconds. */
+export function getDayStart(instant, timeZone) {
+  return moment.tz(instant, timeZone).startOf('day').valueOf();
+}
+
 export function addDays(day, dayCount) {
   return formatDay(moment.utc(day).add(dayCount, 'days'));
 }

@@ -1,4 +1,4 @@
-import {getDay, getDueAt, isOverdue} from './calendarDays';
+import {getDayStart, getDueAt} from './calendarDays';
 import {getHandoverTime} from './clock';
 import {findStockRow} from './stock';
 
@@ -36,12 +36,12 @@ function applyIncomingLine(view, movement, line) {
 }
 
 function closeOverdueAssignments(view, movement, itemId) {
-  const handoverDay = getDay(getHandoverTime(movement), view.timeZone);
+  const dayStartMs = getDayStart(getHandoverTime(movement), view.timeZone);
   for (const assignment of view.assignments) {
     if (
       assignment.employeeId === movement.employeeId &&
       assignment.itemId === itemId &&
-      isOverdue(assignment.dueAt, handoverDay, view.timeZone)
+      Date.parse(assignment.dueAt) < dayStartMs
     ) {
       assignment.qty = 0;
     }

@@ -32,7 +32,10 @@ export function createHistory({platform: {files}, store, storage, api}) {
       mediaId === movement?.signatureId
         ? getSignaturePath(movementId)
         : getPhotoPath(movementId, mediaId);
-    return (await files.exists(path))
+    // A movement is 'sent' a moment before its files are deleted.
+    const isLocal =
+      movement?.syncState !== 'sent' && (await files.exists(path));
+    return isLocal
       ? files.getDisplayUri(path)
       : api.getDataUri(`/movements/${movementId}/media/${mediaId}`);
   }

@@ -150,7 +150,8 @@ test("a queued movement's signature is read from the device", async () => {
   expect(uri).toMatch(/^data:image\/png/);
 });
 
-test("a sent movement's signature is read from the server", async () => {
+test("a sent movement's signature is read from the server, even before the local file is gone", async () => {
+  jest.spyOn(terminal.platform.files, 'remove').mockResolvedValue();
   const movementId = await terminal.issue();
   await terminal.waitUntilIdle();
   const {signatureId} = await terminal.getMovement(movementId);
