@@ -60,7 +60,7 @@ test.describe('on the demo site', () => {
   test('menu without figures', async ({page, admin}) => {
     await page.route(/\/(overview|counts?)$/, route => route.abort());
     await openAdminMenu(page, admin);
-    await expect(page.getByText('Try again')).toBeVisible();
+    await expect(page.getByText('No connection')).toBeVisible();
     await captureState(page, 'admin/menu-offline');
   });
 
@@ -112,7 +112,7 @@ test.describe('on the demo site', () => {
   test('devices', async ({page, admin}) => {
     await openTile(page, admin, 'Devices');
     await captureScreen(page, 'admin/devices');
-    await pressButton(page, /Waiting/);
+    await pressButton(page, /Pixel 9/);
     await captureScreen(page, 'admin/device-pending');
     await pressButton(page, 'Reject');
     await page

@@ -2,8 +2,6 @@ import {useTranslation} from 'react-i18next';
 import {
   CategoryIcon,
   IconButton,
-  ListRow,
-  StatusPill,
   useDetailSelection,
 } from '../../../components';
 import {listNamedSizes} from '../../../domain/adminForms';
@@ -12,6 +10,7 @@ import {joinParts} from '../../../formatting';
 import {useCatalog} from '../../../queries/catalog';
 import {useToday} from '../../../queries/today';
 import {RecordListScreen} from '../records/RecordListScreen';
+import {RecordRow} from '../records/RecordRow';
 import {ItemDetail} from './ItemDetail';
 
 export function CatalogScreen({navigation}) {
@@ -30,7 +29,7 @@ export function CatalogScreen({navigation}) {
       selection={selection}
       Row={ItemRow}
       renderDetail={itemId => <ItemDetail itemId={itemId} />}
-      headerAction={<IconButton {...importAction} />}
+      headerAction={<IconButton variant="outlined" {...importAction} />}
       emptyAction={importAction}
     />
   );
@@ -41,21 +40,20 @@ function ItemRow({record: item, ...rowProps}) {
   const today = useToday();
   const sizeCount = listNamedSizes(item).length;
   return (
-    <ListRow
+    <RecordRow
+      record={item}
       leading={<CategoryIcon category={item.category} size={44} />}
       subtitle={joinParts(
         item.sku,
         sizeCount > 0 && t('catalog.sizeCount', {count: sizeCount}),
         t('catalog.dayCount', {count: item.lifespanDays}),
       )}
-      trailing={
-        isCertificateExpired(item, {today}) && (
-          <StatusPill
-            tone="warning"
-            icon="certificate-outline"
-            label={t('catalog.expired')}
-          />
-        )
+      pill={
+        isCertificateExpired(item, {today}) && {
+          tone: 'warning',
+          icon: 'certificate-outline',
+          label: t('catalog.expired'),
+        }
       }
       {...rowProps}
     />

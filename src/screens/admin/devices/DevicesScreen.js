@@ -71,9 +71,15 @@ function DeviceRow({device, ...rowProps}) {
       label={t('devices.queuedCount', {count: device.pendingCount})}
     />
   );
+  // The section title already names the pending and approved states.
+  const pill = ['pending', 'approved'].includes(state) ? (
+    queuedPill
+  ) : (
+    <DeviceStatePill device={device} />
+  );
   return (
     <ListRow
-      chevron
+      chevron={!pill}
       leading={
         <IconBadge icon="tablet-cellphone" tone={DEVICE_STATES[state].tone} />
       }
@@ -86,9 +92,7 @@ function DeviceRow({device, ...rowProps}) {
         device.pointName,
         state === 'pending' ? formatDeviceCode(device.id) : lastSeen,
       )}
-      trailing={
-        state === 'approved' ? queuedPill : <DeviceStatePill device={device} />
-      }
+      trailing={pill}
       {...rowProps}
     />
   );

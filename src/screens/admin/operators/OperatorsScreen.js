@@ -1,14 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {
-  Avatar,
-  ListRow,
-  StatusPill,
-  useDetailSelection,
-} from '../../../components';
+import {Avatar, useDetailSelection} from '../../../components';
 import {useOperators} from '../../../queries/operators';
 import {selectOperator} from '../../../store/sessionSlice';
 import {RecordListScreen} from '../records/RecordListScreen';
+import {RecordRow} from '../records/RecordRow';
 import {OperatorDetail} from './OperatorDetail';
 
 export function OperatorsScreen() {
@@ -25,22 +21,25 @@ export function OperatorsScreen() {
   );
 }
 
-function OperatorRow({record: operator, title, ...rowProps}) {
+function OperatorRow({record: operator, ...rowProps}) {
   const {t} = useTranslation('admin');
   const isSignedInOperator = useSelector(selectOperator)?.id === operator.id;
   return (
-    <ListRow
+    <RecordRow
+      record={operator}
       leading={<Avatar name={operator.name} />}
-      title={isSignedInOperator ? t('operators.you', {name: title}) : title}
+      title={
+        isSignedInOperator
+          ? t('operators.you', {name: operator.name})
+          : operator.name
+      }
       subtitle={operator.email}
-      trailing={
-        operator.role === 'admin' && (
-          <StatusPill
-            tone="primary"
-            icon="shield-account-outline"
-            label={t('operators.adminBadge')}
-          />
-        )
+      pill={
+        operator.role === 'admin' && {
+          tone: 'primary',
+          icon: 'shield-account-outline',
+          label: t('operators.adminBadge'),
+        }
       }
       {...rowProps}
     />

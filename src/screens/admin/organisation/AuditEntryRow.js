@@ -6,6 +6,7 @@ const SUBJECT_BADGES = {
   assignment: {icon: 'swap-horizontal', tone: 'exchange'},
   device: {icon: 'tablet-cellphone', tone: 'warning'},
   employee: {icon: 'account-hard-hat-outline', tone: 'primary'},
+  export: {icon: 'tray-arrow-down', tone: 'primary'},
   item: {icon: 'hard-hat', tone: 'neutral'},
   movement: {icon: 'swap-horizontal', tone: 'exchange'},
   operator: {icon: 'account-key-outline', tone: 'warning'},
@@ -45,10 +46,19 @@ export function AuditEntryRow({entry}) {
 }
 
 function describeDetails({details, itemName}, t, format) {
-  const {department, role, size, qty, fields, createdCount, updatedCount} =
-    details;
+  const {
+    department,
+    kind,
+    role,
+    size,
+    qty,
+    fields,
+    createdCount,
+    updatedCount,
+  } = details;
   return [
     department,
+    kind && t([`audit.dataKinds.${kind}`, 'audit.unknownField']),
     itemName,
     size && format.formatSize(size),
     Number.isFinite(qty) && t('audit.quantity', {qty}),

@@ -10,7 +10,7 @@ const SUBJECT_TYPES_BY_FILTER = {
   employees: ['employee'],
   stock: ['stock'],
   movements: ['movement', 'assignment'],
-  access: ['operator', 'device'],
+  access: ['operator', 'device', 'export'],
   setup: ['item', 'point', 'requirements', 'organisation'],
 };
 

@@ -51,6 +51,7 @@ function PointProfile({point}) {
       title={point.name}
       headerAction={
         <IconButton
+          variant="outlined"
           icon="pencil-outline"
           label={t('points.edit')}
           onPress={() => setIsEditing(true)}

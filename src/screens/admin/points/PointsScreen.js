@@ -1,6 +1,7 @@
-import {IconBadge, ListRow, useDetailSelection} from '../../../components';
+import {IconBadge, useDetailSelection} from '../../../components';
 import {usePoints} from '../../../queries/points';
 import {RecordListScreen} from '../records/RecordListScreen';
+import {RecordRow} from '../records/RecordRow';
 import {PointDetail} from './PointDetail';
 
 export function PointsScreen() {
@@ -19,7 +20,8 @@ export function PointsScreen() {
 
 function PointRow({record: point, ...rowProps}) {
   return (
-    <ListRow
+    <RecordRow
+      record={point}
       leading={<IconBadge icon="warehouse" />}
       subtitle={point.code}
       {...rowProps}

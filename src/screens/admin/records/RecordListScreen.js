@@ -1,12 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  ChipGroup,
-  ListScreen,
-  StatusPill,
-  TwoPane,
-  useSearch,
-} from '../../../components';
+import {ChipGroup, ListScreen, TwoPane, useSearch} from '../../../components';
 import {NEW_RECORD_ID} from './RecordLoader';
 
 const ACTIVE_BY_FILTER = {all: undefined, active: true, inactive: false};
@@ -68,20 +62,9 @@ export function RecordListScreen({
       }}
       renderRow={record => (
         <Row
-          chevron
           record={record}
-          title={record.name}
           selected={record.id === selection.selectedId}
           onPress={() => selection.openDetail(record.id)}
-          {...(!record.active && {
-            trailing: (
-              <StatusPill
-                tone="neutral"
-                icon="pause-circle-outline"
-                label={t('common:inactive')}
-              />
-            ),
-          })}
         />
       )}
     />

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useToast} from '../../../components';
 import {getChangedFields} from '../../../domain/adminForms';
@@ -12,6 +12,15 @@ export function useRecordForm({form, record, save, onSaved}) {
   const showToast = useToast();
   // A live update may replace `record`; changes are measured against what the form opened with.
   const [initialValues] = useState(() => form.toValues(record));
+  const [isSaved, setIsSaved] = useState(false);
+
+  // Closing waits for a render, so the form's unsaved-changes guard is already off.
+  useEffect(() => {
+    if (isSaved) {
+      setIsSaved(false);
+      onSaved?.();
+    }
+  }, [isSaved, onSaved]);
 
   async function submitValues(values) {
     const fields = record
@@ -19,7 +28,7 @@ export function useRecordForm({form, record, save, onSaved}) {
       : form.toFields(values);
     await save.mutateAsync(fields);
     showToast(t('common:saved'));
-    onSaved?.();
+    setIsSaved(true);
   }
 
   return {initialValues, validationSchema: form.schema, onSubmit: submitValues};
