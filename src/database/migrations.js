@@ -13,10 +13,15 @@ export const MIGRATIONS = [
     )`,
     'CREATE INDEX employees_by_name ON employees (search_name, search_badge, has_face)',
     'CREATE INDEX employees_by_badge ON employees (search_badge)',
+    // Assignments are most of a full fetch, and plain columns are written twice as fast as JSON.
     `CREATE TABLE assignments (
       id TEXT PRIMARY KEY,
       employee_id TEXT NOT NULL,
-      record TEXT NOT NULL
+      item_id TEXT NOT NULL,
+      size TEXT NOT NULL,
+      qty INTEGER NOT NULL,
+      issued_at TEXT NOT NULL,
+      due_at TEXT NOT NULL
     )`,
     'CREATE INDEX assignments_by_employee ON assignments (employee_id)',
     'CREATE TABLE items (id TEXT PRIMARY KEY, record TEXT NOT NULL)',

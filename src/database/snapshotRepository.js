@@ -4,30 +4,42 @@ import {IN_JSON_ARRAY} from './sqlFragments';
 
 const ROWS_PER_STATEMENT = 500;
 
-// For each table, its columns other than `record`, and how each is computed from the server's row.
+const serializeRecord = record => JSON.stringify(record);
+
+// For each table, how each column is computed from the server's row.
 const TABLES = {
   employees: {
     id: employee => employee.id,
     search_name: employee => normalizeSearchText(employee.name),
     search_badge: employee => normalizeSearchText(employee.badgeNo),
     has_face: employee => Number(employee.hasFace),
+    record: serializeRecord,
   },
   assignments: {
     id: assignment => assignment.id,
     employee_id: assignment => assignment.employeeId,
+    item_id: assignment => assignment.itemId,
+    size: assignment => assignment.size,
+    qty: assignment => assignment.qty,
+    issued_at: assignment => assignment.issuedAt,
+    due_at: assignment => assignment.dueAt,
   },
-  items: {id: item => item.id},
+  items: {id: item => item.id, record: serializeRecord},
   requirements: {
     id: requirement => requirement.id,
     department_key: requirement => requirement.departmentKey,
+    record: serializeRecord,
   },
-  stock: {item_id: row => row.itemId, size: row => row.size},
+  stock: {
+    item_id: row => row.itemId,
+    size: row => row.size,
+    record: serializeRecord,
+  },
 };
 
 async function upsertRecords(sql, table, records) {
-  const columns = {...TABLES[table], record: record => JSON.stringify(record)};
-  const names = Object.keys(columns);
-  const getters = Object.values(columns);
+  const names = Object.keys(TABLES[table]);
+  const getters = Object.values(TABLES[table]);
   const placeholders = `(${names.map(() => '?').join()})`;
   for (let start = 0; start < records.length; start += ROWS_PER_STATEMENT) {
     const batch = records.slice(start, start + ROWS_PER_STATEMENT);
@@ -112,9 +124,9 @@ export function listEmployeesByWords(sql, text, {onlyWithoutFace, limit}) {
 }
 
 export function listAssignments(sql, employeeIds) {
-  return selectRecords(
-    sql,
-    `SELECT record FROM assignments WHERE employee_id ${IN_JSON_ARRAY}`,
+  return sql.selectAll(
+    `SELECT id, employee_id AS employeeId, item_id AS itemId, size, qty, issued_at AS issuedAt, due_at AS dueAt
+     FROM assignments WHERE employee_id ${IN_JSON_ARRAY}`,
     [JSON.stringify(employeeIds)],
   );
 }
