@@ -1,4 +1,4 @@
-const {execFileSync} = require('node:child_process');
+const {spawnSync} = require('node:child_process');
 const path = require('node:path');
 
 const PLATFORMS = ['android', 'ios'];
@@ -10,14 +10,21 @@ const REACT_NATIVE_DIRECTORY = path.dirname(
 
 /** Runs a script of the react-native package and returns its output. Throws if it fails. */
 function runReactNativeScript(scriptPath, args) {
-  return execFileSync(
+  const {status, stdout} = spawnSync(
     process.execPath,
     [path.join(REACT_NATIVE_DIRECTORY, scriptPath), ...args],
     {
       cwd: ROOT_DIRECTORY,
       encoding: 'utf8',
+      stdio: ['ignore', 'pipe', 'inherit'],
     },
   );
+  if (status !== 0) {
+    throw new Error(
+      `${scriptPath} ${args.join(' ')} exited with status ${status}:\n${stdout}`,
+    );
+  }
+  return stdout;
 }
 
 const runReactNativeCli = args => runReactNativeScript('cli.js', args);

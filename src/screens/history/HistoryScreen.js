@@ -74,7 +74,6 @@ export function HistoryScreen() {
   const list = (
     <ListScreen
       title={t('title')}
-      leading="none"
       headerAction={
         !onlyFailed && <DateRangeFilter value={range} onChange={setRange} />
       }

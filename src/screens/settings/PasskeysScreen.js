@@ -4,7 +4,6 @@ import {
   Banner,
   Button,
   ConfirmSheet,
-  ErrorBanner,
   IconBadge,
   IconButton,
   ListRow,
@@ -12,7 +11,7 @@ import {
   useToast,
 } from '../../components';
 import {usePlatform} from '../../context/ServicesContext';
-import {useFormat} from '../../formatting';
+import {getErrorMessage, useFormat} from '../../formatting';
 import {
   useAddPasskey,
   usePasskeys,
@@ -28,7 +27,15 @@ function AddPasskeyAction() {
 
   return (
     <>
-      <ErrorBanner error={addPasskey.error} />
+      {/* ErrorBanner would word passkey_rejected as a failed sign-in. */}
+      {addPasskey.error && (
+        <Banner
+          role="alert"
+          aria-live="assertive"
+          tone="error"
+          message={getErrorMessage(addPasskey.error, t)}
+        />
+      )}
       <Button
         icon="key-plus"
         label={t('passkeys.add')}
@@ -77,6 +84,9 @@ export function PasskeysScreen() {
       title={t('passkeys.title')}
       footer={<AddPasskeyAction />}
       query={query}
+      header={
+        <Banner tone="primary" message={t('passkeys.sharedDeviceNote')} />
+      }
       empty={{
         icon: 'key-variant',
         title: t('passkeys.emptyTitle'),
@@ -88,7 +98,6 @@ export function PasskeysScreen() {
           onRemove={() => setPasskeyToRemove(passkey)}
         />
       )}>
-      <Banner tone="primary" message={t('passkeys.sharedDeviceNote')} />
       <ConfirmSheet
         visible={passkeyToRemove !== null}
         onClose={() => setPasskeyToRemove(null)}

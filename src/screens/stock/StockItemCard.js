@@ -20,6 +20,14 @@ function getShortage({qty, isLow}, t) {
     : {tone: 'warning', label: t('low')};
 }
 
+function getItemShortage({levels, totalQty, isLow}, t) {
+  if (isLow && levels.length > 1 && totalQty > 0) {
+    const count = levels.filter(level => level.isLow).length;
+    return {tone: 'warning', label: t('lowSizeCount', {count})};
+  }
+  return getShortage({qty: totalQty, isLow}, t);
+}
+
 function SizeTile({level}) {
   const {t} = useTranslation('stock');
   const format = useFormat();
@@ -67,9 +75,9 @@ function SizeTile({level}) {
 export function StockItemCard({summary}) {
   const {t} = useTranslation('stock');
   const format = useFormat();
-  const {levels, totalQty, isLow} = summary;
+  const {levels, totalQty} = summary;
   const onlyLevel = levels.length === 1 ? levels[0] : null;
-  const shortage = getShortage({qty: totalQty, isLow}, t);
+  const shortage = getItemShortage(summary, t);
 
   return (
     <Card role="group" aria-label={summary.name}>
@@ -106,6 +114,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     minWidth: 58,
     maxWidth: '100%',
     alignItems: 'center',
+    justifyContent: 'center',
     padding: spacing.sm,
     borderRadius: radius.control,
     backgroundColor: colors.background,

@@ -32,7 +32,6 @@ export function StockScreen() {
   return (
     <ListScreen
       title={t('title')}
-      leading="none"
       search={search}
       searchPlaceholder={t('search')}
       filters={

@@ -1,4 +1,9 @@
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  waitForElementToBeRemoved,
+} from '@testing-library/react-native';
 import {createTestPlatform} from '../../../dev/testing/createTestPlatform';
 import {
   buildAssignment,
@@ -98,10 +103,8 @@ describe('the list', () => {
 
     fireEvent.press(screen.getByRole('radio', {name: 'Return'}));
 
-    await waitFor(() =>
-      expect(
-        screen.getAllByRole('button', {name: /^Marta Silva/}),
-      ).toHaveLength(1),
+    await waitForElementToBeRemoved(() =>
+      screen.queryByRole('button', {name: /^Marta Silva, Issue/}),
     );
     expect(await findRow(/^Marta Silva, Return/)).toBeOnTheScreen();
   });

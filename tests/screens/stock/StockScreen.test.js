@@ -1,4 +1,9 @@
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  waitForElementToBeRemoved,
+} from '@testing-library/react-native';
 import {createTestPlatform} from '../../../dev/testing/createTestPlatform';
 import {StockScreen} from '../../../src/screens/stock/StockScreen';
 import {buildItem, buildStock} from '../../support/builders';
@@ -47,7 +52,7 @@ test('the search narrows the list', async () => {
 
   fireEvent.changeText(screen.getByLabelText('Search by name or SKU'), 'glv');
 
-  await waitFor(() => expect(screen.queryByText('Safety helmet')).toBeNull());
+  await waitForElementToBeRemoved(() => screen.queryByText('Safety helmet'));
   expect(screen.getByText('Cut gloves')).toBeOnTheScreen();
 });
 

@@ -1,0 +1,83 @@
+import {openBoundApp, openTab, pressButton, setControls} from '../support/app';
+import {expect, test} from '../support/fixtures';
+import {
+  chooseOption,
+  createCounter,
+  identifyByBadge,
+  issueItem,
+} from '../support/handover';
+import {addPasskey, attachVirtualAuthenticator} from '../support/passkeys';
+import {
+  captureScreen,
+  captureState,
+  failRequests,
+  holdRequests,
+} from '../support/screenshots';
+
+test.beforeEach(async ({page, admin}) => {
+  await createCounter(admin);
+  await openBoundApp(page, admin);
+});
+
+test('Settings', async ({page}) => {
+  await openTab(page, 'Settings');
+  await captureScreen(page, 'settings/settings');
+
+  await pressButton(page, /^Unbind this device/);
+  await captureState(page, 'settings/unbind');
+  await pressButton(page, 'Send request');
+  await expect(page.getByText('Unbinding requested')).toBeVisible();
+  await page.getByText(/^Kitpoint /).scrollIntoViewIfNeeded();
+  await captureState(page, 'settings/unbind-requested');
+
+  await pressButton(page, /^Language/);
+  await captureState(page, 'settings/language');
+  await chooseOption(page, 'Español');
+  await captureState(page, 'settings/spanish');
+});
+
+test('Settings with a queued movement', async ({page}) => {
+  await setControls(page, {isOnline: false});
+  await identifyByBadge(page, '00417', {isOffline: true});
+  await issueItem(page, {name: 'Cut gloves', size: 'M'});
+  await pressButton(page, 'Next');
+  await openTab(page, 'Settings');
+  await page.getByText(/^Kitpoint /).scrollIntoViewIfNeeded();
+  await captureState(page, 'settings/offline');
+
+  await pressButton(page, 'Sign out');
+  await captureState(page, 'settings/sign-out-warning');
+});
+
+test('Passkeys', async ({page}) => {
+  await attachVirtualAuthenticator(page);
+  await openTab(page, 'Settings');
+  await pressButton(page, /^Passkeys/);
+  await expect(page.getByText('No passkeys yet')).toBeVisible();
+  await captureState(page, 'settings/passkeys-empty');
+
+  await addPasskey(page);
+  await captureScreen(page, 'settings/passkeys');
+  await pressButton(page, /^Remove passkey/);
+  await captureState(page, 'settings/passkeys-remove');
+});
+
+const PASSKEY_LIST_STATES = {
+  loading: page => holdRequests(page, '/passkeys'),
+  error: page => failRequests(page, '/passkeys'),
+  offline: page => setControls(page, {isOnline: false}),
+};
+
+for (const [state, arrangeState] of Object.entries(PASSKEY_LIST_STATES)) {
+  test(`Passkeys: ${state}`, async ({page}) => {
+    await arrangeState(page);
+    await openTab(page, 'Settings');
+    await pressButton(page, /^Passkeys/);
+    await expect(
+      state === 'loading'
+        ? page.getByLabel('Loading')
+        : page.getByRole('button', {name: 'Try again'}),
+    ).toBeVisible();
+    await captureState(page, `settings/passkeys-${state}`);
+  });
+}
