@@ -711,7 +711,9 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("movement_id", "id", name=op.f("pk_movement_lines")),
     )
-    op.create_index(op.f("ix_movement_lines_item_id"), "movement_lines", ["item_id"], unique=False)
+    op.create_index(
+        "ix_movement_lines_item", "movement_lines", ["item_id", "movement_id"], unique=False
+    )
     op.create_table(
         "movement_media",
         sa.Column("movement_id", sa.Uuid(), nullable=False),
