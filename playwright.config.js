@@ -5,7 +5,9 @@ import {getSampleFacesDirectory} from './dev/stack/commands';
 import {ROOT_DIRECTORY, SERVER_DIRECTORY} from './dev/stack/createStack';
 import {stack} from './e2e/support/stack';
 
-const VITE_OPTIONS = '--config dev/preview/vite.config.mjs --logLevel error';
+// Each run has its own port and output directory, so Vite's one-process lock is not needed.
+const VITE_OPTIONS =
+  '--config dev/preview/vite.config.mjs --logLevel error --bypass-lock';
 
 function findChromium() {
   const command =

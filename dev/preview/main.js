@@ -1,4 +1,4 @@
-import './platformConstants';
+import './renderer';
 import {createRoot} from 'react-dom/client';
 import {App} from '../../src/App';
 import {setControls} from '../standIns/controls';

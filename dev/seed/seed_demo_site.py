@@ -132,6 +132,8 @@ def seed_demo_site(app: Flask, faces_directory: Path, clock: time_machine.Travel
     history.record_movement("issue", employees[11], [boots_line], expected_status=409)
     admin.send("PATCH", f"/employees/{employees[-1]['id']}", {"active": False})
     bind_device(ApiClient(app, counters[0].access_token), points[1], "Pixel 9")
+    for counter in counters:
+        counter.send("GET", "/snapshot")
 
 
 def main() -> None:

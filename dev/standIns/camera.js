@@ -12,12 +12,24 @@ import {
   subscribeToControls,
 } from './controls';
 
-const MEDIA_STYLE = {
+const VIDEO_STYLE = {
   position: 'absolute',
   width: '100%',
   height: '100%',
   objectFit: 'cover',
 };
+
+// A portrait is sized and faded so that its face sits in the oval guide.
+const PICTURE_STYLE = {
+  position: 'absolute',
+  top: '40%',
+  left: '50%',
+  height: '62%',
+  transform: 'translate(-50%, -46%)',
+  maskImage: 'linear-gradient(transparent, #000 12%, #000 82%, transparent)',
+};
+
+const VIEW_STYLE = {overflow: 'hidden'};
 
 function captureFrame(element) {
   const canvas = document.createElement('canvas');
@@ -41,7 +53,7 @@ function Webcam({ref, onReady, onError}) {
     };
   }, [ref]);
 
-  return <video ref={ref} autoPlay style={MEDIA_STYLE} onPlaying={onReady} />;
+  return <video ref={ref} autoPlay style={VIDEO_STYLE} onPlaying={onReady} />;
 }
 
 function CameraView({ref, style, onReady, onError}) {
@@ -59,7 +71,7 @@ function CameraView({ref, style, onReady, onError}) {
   }));
 
   return (
-    <View style={style}>
+    <View style={[style, VIEW_STYLE]}>
       {picture === 'webcam' ? (
         <Webcam ref={mediaRef} onReady={onReady} onError={onError} />
       ) : (
@@ -67,7 +79,7 @@ function CameraView({ref, style, onReady, onError}) {
           ref={mediaRef}
           src={picture}
           alt=""
-          style={MEDIA_STYLE}
+          style={PICTURE_STYLE}
           onLoad={onReady}
           onError={onError}
         />
