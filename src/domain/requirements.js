@@ -9,7 +9,6 @@ export const newDepartmentSchema = yup.object({
 
 export function addRequirement(requirements, item) {
   return [
-    ...requirements,
     {
       itemId: item.id,
       itemName: item.name,
@@ -17,6 +16,7 @@ export function addRequirement(requirements, item) {
       isItemActive: item.active,
       qty: 1,
     },
+    ...requirements,
   ];
 }
 

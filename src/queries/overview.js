@@ -39,7 +39,7 @@ export function useLowStock({pointId, q}) {
   return usePagedList({
     queryKey: ['overview', 'lowStock'],
     path: '/stock',
-    query: {pointId, q, onlyLow: true},
+    query: {pointId, q, onlyLow: true, limit: MAX_PAGE_SIZE},
   });
 }
 

@@ -1,21 +1,21 @@
 import {useState} from 'react';
 import {View} from 'react-native';
 import {BarChart} from 'react-native-gifted-charts';
-import {createThemedStyles, useAppTheme} from '../../theme';
+import {createThemedStyles, spacing, useAppTheme} from '../../theme';
 import {Text} from '../basics/Text';
 
-const PLOT_HEIGHT = 132;
 const MAX_BAR_WIDTH = 40;
+const BAR_RADIUS = 6;
 const BAR_SHARE_OF_COLUMN = 0.58;
-// Leaves room above the tallest bar for its value.
-const SCALE_HEADROOM = 1.18;
+const VALUE_LABEL_HEIGHT = 24;
+const MAX_LABEL_SCALE = 1.2;
 
 /**
  * Vertical bars that fill the available width, each with its value on top.
  * It is hidden from screen readers: the caller labels its container.
- * @param {{columns: {label: string, value: number}[], formatValue: (value: number) => string}} props
+ * @param {{columns: {label: string, value: number}[], height: number, formatValue: (value: number) => string}} props
  */
-export function ColumnChart({columns, formatValue}) {
+export function ColumnChart({columns, height, formatValue}) {
   const theme = useAppTheme();
   const styles = useStyles();
   const [width, setWidth] = useState(0);
@@ -24,37 +24,36 @@ export function ColumnChart({columns, formatValue}) {
   const gap = columnWidth - barWidth;
   const maxValue = Math.max(1, ...columns.map(column => column.value));
 
-  const data = columns.map(({value}) => ({
-    value,
-    topLabelComponent: () => (
-      <ChartLabel width={columnWidth}>{formatValue(value)}</ChartLabel>
-    ),
-  }));
+  const data = columns.map(({value}) =>
+    buildBar(value, formatValue(value), columnWidth),
+  );
 
   return (
     <View
       aria-hidden
       style={styles.chart}
       onLayout={event => setWidth(event.nativeEvent.layout.width)}>
-      <View style={styles.plot}>
+      {/* BarChart applies `initialSpacing` twice, so the first half gap is padding. */}
+      <View style={[styles.plot, {height, paddingLeft: gap / 2}]}>
         {width > 0 && (
           <BarChart
             data={data}
             width={width}
-            height={PLOT_HEIGHT}
-            maxValue={maxValue * SCALE_HEADROOM}
+            height={height}
+            maxValue={(maxValue * height) / (height - VALUE_LABEL_HEIGHT)}
             barWidth={barWidth}
             spacing={gap}
-            initialSpacing={gap / 2}
+            initialSpacing={0}
             endSpacing={0}
-            barBorderRadius={5}
+            barBorderTopLeftRadius={BAR_RADIUS}
+            barBorderTopRightRadius={BAR_RADIUS}
             frontColor={theme.accents.blue}
             hideRules
             hideYAxisText
             yAxisLabelWidth={0}
             yAxisThickness={0}
             yAxisExtraHeight={0}
-            xAxisColor={theme.colors.outline}
+            xAxisThickness={0}
             xAxisLabelsHeight={0}
             disablePress
             disableScroll
@@ -73,6 +72,15 @@ export function ColumnChart({columns, formatValue}) {
   );
 }
 
+function buildBar(value, valueLabel, labelWidth) {
+  return {
+    value,
+    topLabelComponent: () => (
+      <ChartLabel width={labelWidth}>{valueLabel}</ChartLabel>
+    ),
+  };
+}
+
 function ChartLabel({width, color, children}) {
   return (
     <Text
@@ -80,15 +88,20 @@ function ChartLabel({width, color, children}) {
       color={color}
       align="center"
       numberOfLines={1}
-      maxFontSizeMultiplier={1.2}
+      maxFontSizeMultiplier={MAX_LABEL_SCALE}
       style={{width}}>
       {children}
     </Text>
   );
 }
 
-const useStyles = createThemedStyles(() => ({
+const useStyles = createThemedStyles(({colors}) => ({
   chart: {pointerEvents: 'none'},
-  plot: {height: PLOT_HEIGHT + 8, overflow: 'hidden'},
-  labels: {flexDirection: 'row'},
+  plot: {overflow: 'hidden'},
+  labels: {
+    flexDirection: 'row',
+    paddingTop: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.outline,
+  },
 }));

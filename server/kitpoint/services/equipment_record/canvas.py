@@ -4,10 +4,11 @@ import sys
 import unicodedata
 from collections.abc import Sequence
 from dataclasses import dataclass
+from functools import cache
 from pathlib import Path
 
 from fpdf import FPDF
-from fpdf.enums import MethodReturnValue, TextMode
+from fpdf.enums import Align, MethodReturnValue, TextMode
 from fpdf.fonts import TTFFont
 
 type Color = tuple[int, int, int]
@@ -69,6 +70,8 @@ class Canvas:
         self.pdf.alias_nb_pages("")
         self.pdf.c_margin = CELL_PADDING
         self.has_code_point_escapes = False
+        # Wrapping is slow, and declarations and headers repeat in every movement.
+        self.wrap_text = cache(self._wrap_text)
         self.add_page()
 
     def add_page(self) -> None:
@@ -94,7 +97,7 @@ class Canvas:
         ]
         return TextRow(cell_lines, column_widths, style, vertical_padding, background)
 
-    def wrap_text(self, text: str, style: TextStyle, width: float) -> list[str]:
+    def _wrap_text(self, text: str, style: TextStyle, width: float) -> list[str]:
         printable_text = self._escape_unprintable_characters(text)
         self.pdf.set_font_size(style.size)
         fits_on_one_line = self.pdf.get_string_width(printable_text) <= width - 2 * CELL_PADDING
@@ -124,8 +127,10 @@ class Canvas:
             self.y += row.style.line_height
         self.y += row.vertical_padding
 
-    def draw_line(self, line: str, style: TextStyle, x: float, y: float) -> None:
-        """Draw one line from `wrap_text` in the cell whose top left corner is (`x`, `y`)."""
+    def draw_line(
+        self, line: str, style: TextStyle, x: float, y: float, align: Align = Align.L
+    ) -> None:
+        """Draw one line from `wrap_text` between (`x`, `y`) and the right margin."""
         # The font package has no bold face, so bold text is outlined as well as filled.
         with self.pdf.local_context(
             font_size_pt=style.size,
@@ -135,7 +140,7 @@ class Canvas:
             line_width=style.size * _BOLD_STROKE_PER_POINT,
         ):
             self.pdf.set_xy(x, y)
-            self.pdf.cell(h=style.line_height, text=line)
+            self.pdf.cell(MARGIN + CONTENT_WIDTH - x, style.line_height, line, align=align)
 
     def draw_rule(self, y: float, x: float = MARGIN, width: float = CONTENT_WIDTH) -> None:
         with self.pdf.local_context(draw_color=RULE_COLOR, line_width=0.15):

@@ -3,6 +3,8 @@
 from collections.abc import Sequence
 from dataclasses import replace
 
+from fpdf.enums import Align
+
 from kitpoint.services.equipment_record.canvas import (
     CELL_PADDING,
     CONTENT_BOTTOM,
@@ -40,7 +42,7 @@ WARNING_STYLE = TextStyle(8, ERROR_COLOR, is_bold=True)
 
 EMPLOYEE_COLUMN_WIDTHS = (72, 36, 48, 24)
 TABLE_COLUMN_WIDTHS = (54, 25, 20, 13, 28, 40)
-FOOTER_COLUMN_WIDTHS = (145, 35)
+FOOTER_SUMMARY_WIDTH = 145.0
 SIGNATURE_WIDTH = 56.0
 SIGNATURE_HEIGHT = 15.0
 SIGNATURE_BLOCK_HEIGHT = 22.0
@@ -181,8 +183,7 @@ def _draw_signature(canvas: Canvas, movement: MovementContent) -> None:
 
 
 def _draw_footers(canvas: Canvas, content: RecordContent) -> None:
-    summary_width = FOOTER_COLUMN_WIDTHS[0]
-    summary_lines = canvas.wrap_text(content.employee_summary, CAPTION_STYLE, summary_width)
+    summary_lines = canvas.wrap_text(content.employee_summary, CAPTION_STYLE, FOOTER_SUMMARY_WIDTH)
     page_count = canvas.pdf.pages_count
     top = CONTENT_BOTTOM + 4
     for page in range(1, page_count + 1):
@@ -191,4 +192,4 @@ def _draw_footers(canvas: Canvas, content: RecordContent) -> None:
         for index, line in enumerate(summary_lines):
             canvas.draw_line(line, CAPTION_STYLE, MARGIN, top + index * CAPTION_STYLE.line_height)
         page_number = content.page_number_template.format(page=page, page_count=page_count)
-        canvas.draw_line(page_number, CAPTION_STYLE, MARGIN + summary_width, top)
+        canvas.draw_line(page_number, CAPTION_STYLE, MARGIN, top, Align.R)

@@ -2,7 +2,6 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
-from typing import Any
 from uuid import UUID
 
 from sqlalchemy import Row, select
@@ -17,18 +16,18 @@ from kitpoint.models.operator import Operator
 from kitpoint.models.point import Point
 from kitpoint.services.records import get_record
 
-type Rows = Sequence[Row[*tuple[Any, ...]]]
+type HeldRows = Sequence[Row[Assignment, Item]]
+# The names are those of the point, the operator, and the administrator who resolved the movement.
+type MovementRows = Sequence[Row[Movement, str, str, str]]
+type ClosureRows = Sequence[Row[AssignmentClosure, Assignment, Item, str]]
 
 
 @dataclass(frozen=True)
 class RecordData:
     employee: Employee
-    # (Assignment, Item)
-    held_assignments: Rows
-    # (Movement, point name, operator name, name of the administrator who resolved it)
-    movements: Rows
-    # (AssignmentClosure, Assignment, Item, operator name)
-    closures: Rows
+    held_assignments: HeldRows
+    movements: MovementRows
+    closures: ClosureRows
 
 
 def load_record_data(employee_id: UUID) -> RecordData:
@@ -40,7 +39,7 @@ def load_record_data(employee_id: UUID) -> RecordData:
     )
 
 
-def _load_held_assignments(employee_id: UUID) -> Rows:
+def _load_held_assignments(employee_id: UUID) -> HeldRows:
     return db.session.execute(
         select(Assignment, Item)
         .join(Item, Item.id == Assignment.item_id)
@@ -49,7 +48,7 @@ def _load_held_assignments(employee_id: UUID) -> Rows:
     ).all()
 
 
-def _load_movements(employee_id: UUID) -> Rows:
+def _load_movements(employee_id: UUID) -> MovementRows:
     resolver = aliased(Operator)
     return db.session.execute(
         select(Movement, Point.name, Operator.name, resolver.name)
@@ -62,7 +61,7 @@ def _load_movements(employee_id: UUID) -> Rows:
     ).all()
 
 
-def _load_unsigned_closures(employee_id: UUID) -> Rows:
+def _load_unsigned_closures(employee_id: UUID) -> ClosureRows:
     return db.session.execute(
         select(AssignmentClosure, Assignment, Item, Operator.name)
         .join(Assignment, Assignment.id == AssignmentClosure.assignment_id)

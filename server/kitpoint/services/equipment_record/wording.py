@@ -18,7 +18,7 @@ from kitpoint.services.equipment_record.content import (
     TableSection,
     TextTable,
 )
-from kitpoint.services.equipment_record.loading import RecordData, Rows
+from kitpoint.services.equipment_record.loading import ClosureRows, HeldRows, RecordData
 from kitpoint.services.media import get_movement_media_path
 from kitpoint.services.translations import translate
 
@@ -70,7 +70,7 @@ class RecordWording:
         ]
         return self._build_table(["name", "badge_no", "department", "active"], [values])
 
-    def _build_held_section(self, held_assignments: Rows) -> TableSection:
+    def _build_held_section(self, held_assignments: HeldRows) -> TableSection:
         rows = [
             [
                 item.name,
@@ -87,7 +87,7 @@ class RecordWording:
             self._translate("record_held"), table, self._translate("record_nothing_held")
         )
 
-    def _build_closure_section(self, closures: Rows) -> TableSection:
+    def _build_closure_section(self, closures: ClosureRows) -> TableSection:
         rows = [
             [
                 item.name,

@@ -35,4 +35,4 @@ def stream_rows(definition: ExportDefinition) -> Iterator[Row]:
     statement = definition.source.add_columns(*(column.expression for column in definition.columns))
     # `yield_per` opens a server-side cursor: one consistent snapshot, one chunk in memory.
     with db.session.execute(statement.execution_options(yield_per=ROWS_PER_CHUNK)) as rows:
-        yield from rows
+        yield from map(tuple, rows)

@@ -64,7 +64,7 @@ def select_assignments(
         .select_from(Assignment)
         .join(Employee, Employee.id == Assignment.employee_id)
         .join(Item, Item.id == Assignment.item_id)
-        .where(build_search_filter(filters.q, Employee.search_text, Item.search_text))
+        .where(build_search_filter(filters.q, Employee.search_text))
     )
     if filters.scope is not None:
         statement = statement.where(build_scope_condition(filters.scope, calendar))

@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Date, cast, distinct, func, select
+from sqlalchemy import Date, Select, cast, distinct, func, select
 
 from kitpoint.extensions import db
 from kitpoint.models.assignment import Assignment
@@ -67,10 +67,10 @@ def list_department_shares() -> list[DepartmentShare]:
         .where(KitGap.department_key == departments.c.department_key)
         .scalar_subquery()
     )
-    rows = db.session.execute(select(departments.c.name, employee_count, unequipped_count))
+    statement: Select[str, int, int] = select(departments.c.name, employee_count, unequipped_count)
     shares = [
         DepartmentShare(department=name, employee_count=total, equipped_count=total - unequipped)
-        for name, total, unequipped in rows
+        for name, total, unequipped in db.session.execute(statement)
         if total > 0
     ]
     return sorted(shares, key=lambda row: (row.equipped_count / row.employee_count, row.department))

@@ -44,13 +44,15 @@ def list_assignments(query: AssignmentsQuery) -> PageResult[Any]:
     if query.scope == AssignmentScope.RECENTLY_ISSUED:
         statement = select_assignments(query, get_report_calendar(), *ASSIGNMENT_COLUMNS)
         return paginate_rows(statement, query, Assignment.issued_at, Assignment.id, descending=True)
+    refresh_findings()
     statement = (
-        select_assignments(AssignmentFilters(q=query.q), refresh_findings(), *ASSIGNMENT_COLUMNS)
-        .join(FlaggedAssignment, FlaggedAssignment.assignment_id == Assignment.id)
+        select(*ASSIGNMENT_COLUMNS)
+        .join_from(FlaggedAssignment, Employee, Employee.id == FlaggedAssignment.employee_id)
+        .join(Assignment, Assignment.id == FlaggedAssignment.assignment_id)
+        .join(Item, Item.id == Assignment.item_id)
         .where(
             build_flag_condition(AssignmentFlag(query.scope), query.point_id),
-            # Implied by the join, but it lets a search start from the employees that match.
-            FlaggedAssignment.employee_id == Employee.id,
+            build_search_filter(query.q, Employee.search_text),
         )
     )
     return paginate_rows(

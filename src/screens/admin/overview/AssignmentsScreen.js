@@ -10,6 +10,7 @@ import {joinParts, useFormat} from '../../../formatting';
 import {useOverviewAssignments} from '../../../queries/overview';
 import {PointFilter} from './PointFilter';
 import {FigureListScreen} from './FigureListScreen';
+import {useEmployeePane} from './useEmployeePane';
 
 const DUE_APPEARANCES = {
   overdue: {tone: 'error', icon: 'alert-outline'},
@@ -17,10 +18,11 @@ const DUE_APPEARANCES = {
 };
 
 /** `route.params.scope` is `overdue`, `due_soon` or `recently_issued`. */
-export function AssignmentsScreen({route, navigation}) {
+export function AssignmentsScreen({route}) {
   const {t} = useTranslation('reports');
   const format = useFormat();
   const search = useSearch();
+  const pane = useEmployeePane();
   const {scope} = route.params;
   const [pointId, setPointId] = useState(route.params.pointId);
   const filters = {scope, pointId, q: search.term};
@@ -42,13 +44,16 @@ export function AssignmentsScreen({route, navigation}) {
         trailing={
           dueAppearance && (
             <StatusPill
-              label={format.formatShortDate(assignment.dueAt)}
+              label={t(`assignments.dueDates.${scope}`, {
+                date: format.formatShortDate(assignment.dueAt),
+              })}
               {...dueAppearance}
             />
           )
         }
         chevron={!dueAppearance}
-        onPress={() => navigation.navigate('AdminEmployee', {employeeId})}
+        selected={employeeId === pane.selection.selectedId}
+        onPress={() => pane.selection.openDetail(employeeId)}
       />
     );
   };
@@ -56,6 +61,7 @@ export function AssignmentsScreen({route, navigation}) {
   return (
     <FigureListScreen
       title={t(`assignments.${scope}.title`)}
+      pane={pane}
       search={search}
       filters={<PointFilter value={pointId} onChange={setPointId} />}
       exported={{kind: 'assignments', filters}}

@@ -1,12 +1,10 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Avatar, ListRow, Row} from '../../../components';
 import {joinParts} from '../../../formatting';
 
 /** An employee with a line of pills (`children`), which opens their page. */
-export function EmployeeRow({employee, children}) {
+export function EmployeeRow({employee, selection, children}) {
   const {t} = useTranslation('reports');
-  const navigation = useNavigation();
   return (
     <ListRow
       leading={<Avatar name={employee.name} />}
@@ -16,9 +14,8 @@ export function EmployeeRow({employee, children}) {
         t('common:badgeNamed', {badgeNo: employee.badgeNo}),
       )}
       chevron
-      onPress={() =>
-        navigation.navigate('AdminEmployee', {employeeId: employee.id})
-      }>
+      selected={employee.id === selection.selectedId}
+      onPress={() => selection.openDetail(employee.id)}>
       <Row gap="xs" wrap>
         {children}
       </Row>

@@ -9,12 +9,13 @@ export function IdentificationCard({overview}) {
   const navigation = useNavigation();
   const {identificationPerPoint: points, periodStart, today} = overview;
 
-  const openMovements = pointId =>
+  const openMovements = (pointId, pointName) =>
     navigation.navigate('AdminMovements', {
       filters: {
         from: periodStart,
         to: today,
         pointId,
+        pointName,
         identMethod: 'manual',
         status: 'applied',
       },
@@ -36,7 +37,7 @@ export function IdentificationCard({overview}) {
               })}
               share={manualCount / movementCount}
               tone="exchange"
-              onPress={() => openMovements(pointId)}
+              onPress={() => openMovements(pointId, pointName)}
             />
           ))}
         </View>

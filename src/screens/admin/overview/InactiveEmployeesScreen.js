@@ -6,11 +6,13 @@ import {useInactiveEmployees} from '../../../queries/overview';
 import {PointFilter} from './PointFilter';
 import {EmployeeRow} from './EmployeeRow';
 import {FigureListScreen} from './FigureListScreen';
+import {useEmployeePane} from './useEmployeePane';
 
 export function InactiveEmployeesScreen({route}) {
   const {t} = useTranslation('reports');
   const format = useFormat();
   const search = useSearch();
+  const pane = useEmployeePane();
   const [pointId, setPointId] = useState(route.params.pointId);
   const filters = {pointId, q: search.term};
   const query = useInactiveEmployees(filters);
@@ -18,6 +20,7 @@ export function InactiveEmployeesScreen({route}) {
   return (
     <FigureListScreen
       title={t('inactiveEmployees.title')}
+      pane={pane}
       search={search}
       filters={<PointFilter value={pointId} onChange={setPointId} />}
       exported={{
@@ -31,7 +34,7 @@ export function InactiveEmployeesScreen({route}) {
         message: t('inactiveEmployees.emptyMessage'),
       }}
       renderRow={employee => (
-        <EmployeeRow employee={employee}>
+        <EmployeeRow employee={employee} selection={pane.selection}>
           {employee.assignments.map(assignment => (
             <StatusPill
               key={assignment.id}

@@ -3,11 +3,13 @@ import {useTranslation} from 'react-i18next';
 import {Card} from '../../../components';
 import {ColumnChart} from '../../../components/charts/ColumnChart';
 import {useFormat} from '../../../formatting';
+import {useIsWide} from '../../../theme';
 
 export function IssuedItemsCard({days, pointId}) {
   const {t} = useTranslation('reports');
   const navigation = useNavigation();
   const format = useFormat();
+  const isWide = useIsWide();
   const title = t('overview.issuedItems');
   const columns = days.map(({day, qty}) => ({
     label: format.formatWeekday(day),
@@ -25,7 +27,11 @@ export function IssuedItemsCard({days, pointId}) {
           pointId,
         })
       }>
-      <ColumnChart columns={columns} formatValue={format.formatNumber} />
+      <ColumnChart
+        columns={columns}
+        height={isWide ? 260 : 132}
+        formatValue={format.formatNumber}
+      />
     </Card>
   );
 }

@@ -1,64 +1,56 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  CategoryIcon,
-  ListRow,
-  StatusPill,
-  useSearch,
-} from '../../../components';
-import {joinParts, useFormat} from '../../../formatting';
+import {useDetailSelection, useSearch} from '../../../components';
 import {useLowStock} from '../../../queries/overview';
-import {PointFilter} from './PointFilter';
+import {encodeStockKey} from '../../../domain/stockEntries';
+import {StockLevelDetail} from '../stock/StockLevelDetail';
+import {StockLevelRow} from '../stock/StockLevelRow';
 import {FigureListScreen} from './FigureListScreen';
+import {PointFilter} from './PointFilter';
 
-export function LowStockScreen({route, navigation}) {
+export function LowStockScreen({route}) {
   const {t} = useTranslation('reports');
-  const format = useFormat();
   const search = useSearch();
+  const selection = useDetailSelection('AdminStockLevel', 'stockKey');
   const [pointId, setPointId] = useState(route.params.pointId);
   const filters = {pointId, q: search.term};
   const query = useLowStock(filters);
 
-  const renderRow = stock => (
-    <ListRow
-      leading={<CategoryIcon category={stock.category} />}
-      title={stock.itemName}
-      subtitle={joinParts(
-        stock.pointName,
-        format.formatSize(stock.size),
-        t('lowStock.minimum', {qty: stock.minimumQty}),
-      )}
-      trailing={
-        stock.qty === 0 ? (
-          <StatusPill tone="error" label={t('lowStock.outOfStock')} />
-        ) : (
-          <StatusPill
-            tone="warning"
-            label={t('lowStock.left', {count: stock.qty})}
-          />
-        )
-      }
-      onPress={() =>
-        navigation.navigate('AdminPointStock', {pointId: stock.pointId})
-      }
-    />
-  );
-
   return (
     <FigureListScreen
       title={t('lowStock.title')}
+      pane={{
+        selection,
+        renderDetail: stockKey => <StockLevelDetail stockKey={stockKey} />,
+        placeholder: {
+          icon: 'package-variant-closed',
+          title: t('adminStock:levels.choose'),
+        },
+      }}
       search={search}
       searchPlaceholder={t('lowStock.search')}
       filters={<PointFilter value={pointId} onChange={setPointId} />}
       exported={{kind: 'stock', filters: {...filters, onlyLow: true}}}
       query={query}
-      getKey={stock => `${stock.pointId}/${stock.itemId}/${stock.size}`}
+      items={[...query.items].sort(comparePointNames)}
+      getKey={encodeStockKey}
+      getSectionTitle={level => level.pointName}
       empty={{
         icon: 'package-variant-closed-check',
         title: t('lowStock.emptyTitle'),
         message: t('lowStock.emptyMessage'),
       }}
-      renderRow={renderRow}
+      renderRow={level => (
+        <StockLevelRow
+          level={level}
+          selected={encodeStockKey(level) === selection.selectedId}
+          onPress={() => selection.openDetail(encodeStockKey(level))}
+        />
+      )}
     />
   );
+}
+
+function comparePointNames(first, second) {
+  return first.pointName.localeCompare(second.pointName);
 }

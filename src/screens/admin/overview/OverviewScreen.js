@@ -12,7 +12,7 @@ import {
   Skeleton,
 } from '../../../components';
 import {useOverview} from '../../../queries/overview';
-import {useIsWide} from '../../../theme';
+import {useIsLargeText, useIsWide} from '../../../theme';
 import {PointFilter} from './PointFilter';
 import {DepartmentsCard} from './DepartmentsCard';
 import {HeadlineFigures} from './HeadlineFigures';
@@ -24,6 +24,7 @@ export function OverviewScreen() {
   const {t} = useTranslation('reports');
   const navigation = useNavigation();
   const isWide = useIsWide();
+  const isLargeText = useIsLargeText();
   const [pointId, setPointId] = useState(null);
   const query = useOverview({pointId});
 
@@ -44,10 +45,11 @@ export function OverviewScreen() {
       width="wide"
       headerAction={
         <Row>
-          {pointFilter}
+          {!isLargeText && pointFilter}
           {isWide && exportButton}
         </Row>
       }
+      header={isLargeText && pointFilter}
       footer={!isWide && exportButton}
       onRefresh={query.refetch}>
       <QueryView query={query} skeleton={<OverviewSkeleton />}>

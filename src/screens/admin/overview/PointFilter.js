@@ -2,10 +2,12 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {FilterSelect} from '../../../components';
 import {useAllPoints} from '../../../queries/overview';
+import {useIsLargeText} from '../../../theme';
 
 /** Picks one point, or null for all of them. */
 export function PointFilter({value, onChange}) {
   const {t} = useTranslation('reports');
+  const isLargeText = useIsLargeText();
   const points = useAllPoints().items;
   return (
     <FilterSelect
@@ -16,11 +18,12 @@ export function PointFilter({value, onChange}) {
       ]}
       value={value}
       onChange={onChange}
-      style={styles.chip}
+      style={[styles.chip, !isLargeText && styles.narrow]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  chip: {alignSelf: 'flex-start', maxWidth: 190},
+  chip: {alignSelf: 'flex-start'},
+  narrow: {maxWidth: 180},
 });

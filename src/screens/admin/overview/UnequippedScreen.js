@@ -4,6 +4,7 @@ import {getGapCause} from '../../../domain/compliance';
 import {useUnequippedEmployees} from '../../../queries/overview';
 import {EmployeeRow} from './EmployeeRow';
 import {FigureListScreen} from './FigureListScreen';
+import {useEmployeePane} from './useEmployeePane';
 
 const GAP_APPEARANCES = {
   missing: {tone: 'warning', icon: 'shield-alert-outline'},
@@ -14,6 +15,7 @@ export function UnequippedScreen({route}) {
   const {t} = useTranslation('reports');
   const department = route.params?.department;
   const search = useSearch();
+  const pane = useEmployeePane();
   const query = useUnequippedEmployees({department, q: search.term});
 
   const renderGap = gap => {
@@ -30,6 +32,7 @@ export function UnequippedScreen({route}) {
   return (
     <FigureListScreen
       title={t('unequipped.title')}
+      pane={pane}
       search={search}
       filters={
         department && (
@@ -45,7 +48,7 @@ export function UnequippedScreen({route}) {
         message: t('unequipped.emptyMessage'),
       }}
       renderRow={employee => (
-        <EmployeeRow employee={employee}>
+        <EmployeeRow employee={employee} selection={pane.selection}>
           {employee.gaps.map(renderGap)}
         </EmployeeRow>
       )}

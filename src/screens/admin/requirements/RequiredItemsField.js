@@ -42,6 +42,13 @@ export function RequiredItemsField({name}) {
       ) : (
         <Text color="secondary">{t('requirements.explanation')}</Text>
       )}
+      {error && <InlineError message={error} />}
+      <Button
+        variant="secondary"
+        icon="plus"
+        label={t('requirements.addItem')}
+        onPress={() => setIsPickerVisible(true)}
+      />
       {requirements.map(requirement => (
         <RequiredItemCard
           key={requirement.itemId}
@@ -54,13 +61,6 @@ export function RequiredItemsField({name}) {
           }
         />
       ))}
-      {error && <InlineError message={error} />}
-      <Button
-        variant="secondary"
-        icon="plus"
-        label={t('requirements.addItem')}
-        onPress={() => setIsPickerVisible(true)}
-      />
       <ItemPicker
         visible={isPickerVisible}
         onClose={() => setIsPickerVisible(false)}
