@@ -9,7 +9,7 @@ from functools import cache
 from pathlib import Path
 
 from matplotlib import cbook
-from PIL import Image, ImageEnhance, ImageOps
+from PIL import ExifTags, Image, ImageEnhance, ImageOps
 from skimage import data
 
 PHOTO_SIZE = (640, 640)
@@ -36,6 +36,13 @@ def encode_jpeg(image, **options):
     buffer = io.BytesIO()
     image.save(buffer, "JPEG", quality=85, **options)
     return buffer.getvalue()
+
+
+def encode_exif_rotated_jpeg(image):
+    """Return what an upright phone saves: rotated pixels, and an orientation tag."""
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    return encode_jpeg(image.transpose(Image.Transpose.ROTATE_90), exif=exif)
 
 
 @cache

@@ -108,6 +108,17 @@ def test_absent_column_leaves_its_field_as_it_is(import_employees, content):
     assert (employee.name, employee.department, employee.active) == ("Ana", "Paint", False)
 
 
+@pytest.mark.parametrize(("row", "expected_department"), [("7,Ana,", ""), ("7,Ana", "Paint")])
+def test_empty_cell_clears_a_field_and_missing_cell_does_not(
+    import_employees, row, expected_department
+):
+    employee = create_employee(badge_no="7", department="Paint")
+
+    import_employees(f"badge,name,department\n{row}")
+
+    assert employee.department == expected_department
+
+
 def test_new_employee_needs_a_name_column(import_employees):
     response = import_employees("badge,department\n7,Paint")
 

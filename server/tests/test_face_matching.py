@@ -2,12 +2,17 @@ import io
 from functools import partial
 
 import pytest
-from PIL import ExifTags, Image
+from PIL import Image
 
 from kitpoint.services.faces.encoder import encode_largest_face
 from kitpoint.services.faces.images import read_photo
 from kitpoint.services.faces.scoring import normalise_vector
-from tests.sample_faces import build_faceless_photo, build_photo, encode_jpeg
+from tests.sample_faces import (
+    build_faceless_photo,
+    build_photo,
+    encode_exif_rotated_jpeg,
+    encode_jpeg,
+)
 from tests.support.client import run_concurrently
 from tests.support.faces import (
     create_employee_with_template,
@@ -64,9 +69,7 @@ def test_two_similar_faces_are_both_candidates(admin_client, device_client):
 
 def test_exif_rotated_photo_matches_like_an_upright_one(admin_client, device_client):
     employee = create_enrolled_employee(admin_client)
-    exif = Image.Exif()
-    exif[ExifTags.Base.Orientation] = 6
-    rotated = encode_jpeg(open_probe().transpose(Image.Transpose.ROTATE_90), exif=exif)
+    rotated = encode_exif_rotated_jpeg(open_probe())
 
     [(_, upright_score)] = list_scores(post_match(device_client, PROBE))
 

@@ -132,6 +132,7 @@ def test_unreadable_file_is_refused(admin_client, content):
     [
         (lambda: b"x" * (20 * 1024 * 1024 + 1), "import_too_large"),
         (lambda: "badge,name\n" + "7,Ana\n" * 100_001, "too_many_rows"),
+        (lambda: "badge,name" + "\n" * 2_000_000, "too_many_rows"),
         (
             lambda: build_archive("xl/sharedStrings.xml", bytes(101 * 1024 * 1024)),
             "workbook_too_large",

@@ -68,6 +68,7 @@ def test_point_is_also_found_by_name(import_stock):
         ("NG-01,GLV-C5,S,", "qty", "required"),
         ("NG-01,GLV-C5,S,-1", "qty", "not_whole_number"),
         ("NG-01,GLV-C5,S,2.5", "qty", "not_whole_number"),
+        ("NG-01,GLV-C5,S,1.23E+03", "qty", "scientific_notation"),
         ("NG-01,GLV-C5,S,1000001", "qty", "too_large"),
         ("ng-01,glv-c5,M,5", "sku", "duplicate"),
     ],

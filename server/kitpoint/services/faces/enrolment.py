@@ -39,7 +39,7 @@ def enrol_face(
     embeddings = np.array([normalise_vector(face.embedding) for face in faces])
     if compute_distances(embeddings[0], embeddings).max() > MAX_DISTANCE_BETWEEN_PHOTOS:
         raise UnprocessableError("photos_differ", "The images do not show the same person.")
-    template = embeddings.mean(axis=0)
+    template = embeddings.mean(axis=0, dtype=np.float32)
     similar_employees = describe_matches(match_embedding(template, excluded_id=employee_id))
 
     employee = lock_editable_employee(employee_id)

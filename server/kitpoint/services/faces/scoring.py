@@ -26,7 +26,8 @@ def compute_distances(probe: Vector, unit_templates: Vector) -> Vector:
 def compute_scores(distances: Vector) -> Vector:
     """Map distances to scores in [0, 1]; the distance threshold maps to MATCH_THRESHOLD."""
     threshold = _compute_distance_threshold(distances)
-    return np.clip(1 - (1 - MATCH_THRESHOLD) * distances / threshold, 0, 1)
+    scores: Vector = np.clip(1 - (1 - MATCH_THRESHOLD) * distances / threshold, 0, 1)
+    return scores
 
 
 def select_candidate_indices(scores: Vector) -> list[int]:

@@ -57,12 +57,12 @@ def parse_name(text: str) -> str:
 
 
 def parse_code(text: str) -> str:
-    if SCIENTIFIC_NOTATION_PATTERN.fullmatch(text):
-        raise CellError("scientific_notation", "lost digits; format the column as text")
+    _refuse_scientific_notation(text)
     return parse_text(text, MAX_CODE_LENGTH)
 
 
 def parse_whole_number(text: str, minimum: int, maximum: int) -> int:
+    _refuse_scientific_notation(text)
     if AMBIGUOUS_NUMBER_PATTERN.fullmatch(text):
         raise CellError("ambiguous_number", "must be written without a thousands separator")
     match = WHOLE_NUMBER_PATTERN.fullmatch(text)
@@ -97,3 +97,9 @@ def parse_date(text: str) -> date:
         return check_year(date(year, month, day))
     except ValueError as error:
         raise CellError("invalid_date", "must be a date, written as YYYY-MM-DD") from error
+
+
+def _refuse_scientific_notation(text: str) -> None:
+    # A spreadsheet program saves the rounded digits that it shows: 1234 becomes 1.23E+03.
+    if SCIENTIFIC_NOTATION_PATTERN.fullmatch(text):
+        raise CellError("scientific_notation", "may have lost digits; format the column as text")

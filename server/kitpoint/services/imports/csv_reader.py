@@ -8,9 +8,16 @@ from kitpoint.services.formula_escaping import unescape_formula
 from kitpoint.services.imports.problems import (
     ImportProblem,
     ImportProblemError,
+    build_limit_error,
     build_unreadable_file_error,
 )
-from kitpoint.services.imports.sheets import Sheet, SheetRow
+from kitpoint.services.imports.sheets import (
+    MAX_COLUMN_COUNT,
+    MAX_LINE,
+    MAX_ROW_COUNT,
+    Sheet,
+    SheetRow,
+)
 
 # Without this list, short Windows-1252 files are mistaken for other alphabets.
 ENCODINGS = ["utf_8", "utf_16", "cp1252"]
@@ -23,6 +30,8 @@ def read_csv_sheets(data: bytes) -> list[Sheet]:
     if match is None:
         raise build_unreadable_file_error("file is not text in UTF-8, UTF-16 or Windows-1252")
     text = str(match)
+    if max(text.count("\n"), text.count("\r")) > MAX_LINE:
+        raise build_limit_error("too_many_rows", "rows", MAX_ROW_COUNT)
     return [Sheet(None, _read_rows(text, delimiter)) for delimiter in DELIMITERS]
 
 
@@ -34,7 +43,8 @@ def _read_rows(text: str, delimiter: str) -> Iterator[SheetRow]:
     line = 1
     try:
         for cells in reader:
-            yield SheetRow(line, [unescape_formula(cell) for cell in cells])
+            if any(cells):
+                yield SheetRow(line, [unescape_formula(cell) for cell in cells[:MAX_COLUMN_COUNT]])
             line = reader.line_num + 1
     except csv.Error as error:
         problem = ImportProblem("malformed_row", f"line {line} is not valid CSV: {error}", line)

@@ -21,11 +21,10 @@ from kitpoint.services.imports.problems import (
     build_limit_error,
     build_unreadable_file_error,
 )
-from kitpoint.services.imports.sheets import Sheet, SheetRow
+from kitpoint.services.imports.sheets import MAX_ROW_COUNT, Sheet, SheetRow
 from kitpoint.services.imports.xlsx_reader import ZIP_SIGNATURE, read_xlsx_sheets
 
 MAX_FILE_BYTES = 20 * 1024 * 1024
-MAX_ROW_COUNT = 100_000
 HEADER_SEARCH_ROW_COUNT = 30
 MAX_QUOTED_VALUE_LENGTH = 60
 
@@ -36,7 +35,7 @@ COMPOUND_FILE_SIGNATURE = b"\xd0\xcf\x11\xe0"
 @dataclass(frozen=True)
 class Record:
     line: int
-    # By field. An empty cell is None, and a column that the file lacks has no entry.
+    # By field. An empty cell is None, and a column that the file or row lacks has no entry.
     values: dict[str, Any]
 
 
@@ -67,11 +66,12 @@ class ParsedFile:
 
     def require_value(self, record: Record, column: ImportColumn) -> bool:
         """Return whether `record` has a value in `column`, and report it as missing if not."""
-        if column.field not in record.values:
+        if column.field not in self.header.indices_by_field:
             raise ImportProblemError(build_missing_column_problem(column, self.header.line))
-        if record.values[column.field] is None:
+        has_value = record.values.get(column.field) is not None
+        if not has_value:
             self.add_problem(record.line, column.field, "", CellError("required", "is required"))
-        return record.values[column.field] is not None
+        return has_value
 
 
 def parse_file(data: bytes, columns: Sequence[ImportColumn]) -> ParsedFile:
@@ -85,6 +85,7 @@ def parse_file(data: bytes, columns: Sequence[ImportColumn]) -> ParsedFile:
         raise ImportProblemError(ImportProblem("no_rows", "the file has no rows below its header"))
 
     parsed = ParsedFile(header)
+    is_csv = sheet.name is None
     present_columns = [column for column in columns if column.field in header.indices_by_field]
     for row in rows:
         # Reports repeat the header on every page.
@@ -92,11 +93,11 @@ def parse_file(data: bytes, columns: Sequence[ImportColumn]) -> ParsedFile:
             continue
         parsed.row_count += 1
         # In CSV, a surplus cell means that an unquoted delimiter has shifted the values.
-        if sheet.name is None and any(map(str.strip, row.cells[len(header.cells) :])):
+        if is_csv and any(map(str.strip, row.cells[len(header.cells) :])):
             message = f"line {row.line} has more cells than the header row"
             parsed.problems.append(ImportProblem("too_many_cells", message, row.line))
         else:
-            _parse_row(row, present_columns, parsed)
+            _parse_row(row, present_columns, parsed, is_csv)
     return parsed
 
 
@@ -153,10 +154,16 @@ def _raise_on_iteration(error: Exception) -> Iterator[SheetRow]:
     raise error
 
 
-def _parse_row(row: SheetRow, columns: Sequence[ImportColumn], parsed: ParsedFile) -> None:
+def _parse_row(
+    row: SheetRow, columns: Sequence[ImportColumn], parsed: ParsedFile, is_csv: bool
+) -> None:
     values = {}
+    earlier_problem_count = len(parsed.problems)
     for column in columns:
         index = parsed.header.indices_by_field[column.field][0]
+        # A CSV row that was cut short must not blank the fields that it lacks.
+        if is_csv and index >= len(row.cells) and not column.is_required:
+            continue
         text = clean_cell(row.cells[index]) if index < len(row.cells) else ""
         try:
             if column.is_required and not text:
@@ -164,5 +171,5 @@ def _parse_row(row: SheetRow, columns: Sequence[ImportColumn], parsed: ParsedFil
             values[column.field] = column.parse(text) if text else None
         except CellError as error:
             parsed.add_problem(row.line, column.field, text, error)
-    if len(values) == len(columns):
+    if len(parsed.problems) == earlier_problem_count:
         parsed.records.append(Record(row.line, values))

@@ -3,6 +3,11 @@
 from collections.abc import Iterator
 from typing import NamedTuple
 
+MAX_ROW_COUNT = 100_000
+# Excel's own limit. It bounds the time spent on empty rows, which MAX_ROW_COUNT does not count.
+MAX_LINE = 1_048_576
+MAX_COLUMN_COUNT = 256
+
 
 class SheetRow(NamedTuple):
     line: int

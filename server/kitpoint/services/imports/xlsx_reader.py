@@ -11,13 +11,10 @@ import openpyxl
 from openpyxl.utils.escape import unescape
 
 from kitpoint.services.imports.problems import build_limit_error, build_unreadable_file_error
-from kitpoint.services.imports.sheets import Sheet, SheetRow
+from kitpoint.services.imports.sheets import MAX_COLUMN_COUNT, MAX_LINE, Sheet, SheetRow
 
 ZIP_SIGNATURE = b"PK\x03\x04"
 MAX_UNCOMPRESSED_BYTES = 100 * 1024 * 1024
-# Excel's own limit. openpyxl yields every empty row before a corrupt, huge row number.
-MAX_LINE = 1_048_576
-MAX_COLUMN_COUNT = 256
 
 # A format of zeros with an optional quoted prefix, such as 00000 or "A-"000.
 PADDED_FORMAT_PATTERN = re.compile(r'(?:"(?P<prefix>[^"]*)")?(?P<zeros>0+)')
@@ -57,6 +54,7 @@ def _read_rows(worksheet: Any) -> Iterator[SheetRow]:
     worksheet.reset_dimensions()
     with _refuse_corrupt_workbook():
         for line, cells in enumerate(worksheet.iter_rows(), start=1):
+            # openpyxl yields every empty row before a corrupt, huge row number.
             if line > MAX_LINE:
                 raise ValueError(f"row number exceeds {MAX_LINE}")
             if cells:
