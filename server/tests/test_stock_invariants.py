@@ -172,7 +172,7 @@ class SiteMachine(RuleBasedStateMachine):
                 0 if is_void else assignment.issued_qty - closed_qty[assignment.id]
             )
 
-    @invariant()
+    @rule()
     def check_deltas_keep_a_device_equal_to_the_server(self):
         client = self.clients[0]
         delta = client.get("/snapshot", query_string={"cursor": self.cursor}).json

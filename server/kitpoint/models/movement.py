@@ -169,13 +169,14 @@ class MovementLine(Base):
         CheckConstraint(
             "(direction = 'in') = (assignment_id IS NOT NULL)", name="in_line_has_assignment"
         ),
+        Index("ix_movement_lines_item", "item_id", "movement_id"),
     )
 
     movement_id: Mapped[uuid.UUID] = mapped_column(ForeignKey("movements.id"), primary_key=True)
     id: Mapped[uuid.UUID] = mapped_column(primary_key=True)
     position: Mapped[int]
     direction: Mapped[LineDirection]
-    item_id: Mapped[uuid.UUID] = mapped_column(index=True)
+    item_id: Mapped[uuid.UUID]
     size: Mapped[str]
     qty: Mapped[int]
     assignment_id: Mapped[uuid.UUID | None]

@@ -12,6 +12,7 @@ from kitpoint.services.movements.assignment_effects import (
 )
 from kitpoint.services.movements.references import References, check_active, check_damage_photo
 from kitpoint.services.movements.stock_effects import change_stock
+from kitpoint.services.organisation import get_time_zone
 
 
 def apply_movement(movement: Movement, references: References, judged_at: list[datetime]) -> None:
@@ -26,11 +27,14 @@ def apply_movement(movement: Movement, references: References, judged_at: list[d
         check_damage_photo(movement)
         assignments = load_assignments(movement)
         check_assignments(movement, assignments)
+        time_zone = get_time_zone()
+        # Every read is done: the stock rows, which all devices contend for, are locked last.
         change_stock(movement, StockEntryType.MOVEMENT, movement.operator_id)
-        change_assignments(movement, assignments, references.items)
-    movement.status = MovementStatus.APPLIED
-    movement.rejection_code = None
-    movement.rejection_details = None
+        change_assignments(movement, assignments, references.items, time_zone)
+    if movement.status == MovementStatus.REJECTED:
+        movement.status = MovementStatus.APPLIED
+        movement.rejection_code = None
+        movement.rejection_details = None
     publish_effects(movement)
 
 

@@ -2,6 +2,7 @@
 
 from collections import Counter
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
 
@@ -17,7 +18,6 @@ from kitpoint.models.item import Item
 from kitpoint.models.movement import LineDirection, Movement, MovementLine, ReturnCondition
 from kitpoint.services.assignments import compute_due_at, get_past_due_cutoff, reduce_assignment
 from kitpoint.services.movements.references import describe_line
-from kitpoint.services.organisation import get_time_zone
 
 
 def load_assignments(movement: Movement) -> dict[UUID, Assignment]:
@@ -60,14 +60,16 @@ def is_assignment_of_line(assignment: Assignment, movement: Movement, line: Move
 
 
 def change_assignments(
-    movement: Movement, assignments: dict[UUID, Assignment], items: dict[UUID, Item]
+    movement: Movement,
+    assignments: dict[UUID, Assignment],
+    items: dict[UUID, Item],
+    time_zone: ZoneInfo,
 ) -> None:
     for line in movement.lines:
         if line.assignment_id is not None:
             closure = build_closure(movement, line.qty, ClosureCause.HANDED_IN)
             reduce_assignment(assignments[line.assignment_id], closure, get_final_status(line))
 
-    time_zone = get_time_zone()
     issued_lines = [line for line in movement.lines if line.direction == LineDirection.OUT]
     consumable_ids = {
         line.item_id for line in issued_lines if not items[line.item_id].requires_return

@@ -1,18 +1,21 @@
 """The filtered list of movements."""
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, or_, select
 from sqlalchemy.orm import joinedload, selectinload
 
 from kitpoint.clock import get_day_end, get_day_start
+from kitpoint.extensions import db
 from kitpoint.models.employee import Employee
 from kitpoint.models.movement import Movement, MovementLine
 from kitpoint.schemas.base import PageQuery
 from kitpoint.schemas.movements import MovementFilters, MovementQuery
 from kitpoint.services.callers import Caller
-from kitpoint.services.movements.lookup import build_device_condition
+from kitpoint.services.movements.lookup import build_device_conditions
 from kitpoint.services.organisation import get_time_zone
 from kitpoint.services.paging import PageResult, paginate
 from kitpoint.services.search import build_search_filter
+
+MAX_LISTED_EMPLOYEE_COUNT = 100
 
 
 def build_movement_conditions(filters: MovementFilters) -> list[ColumnElement[bool]]:
@@ -34,15 +37,23 @@ def build_movement_conditions(filters: MovementFilters) -> list[ColumnElement[bo
         with_item = select(MovementLine.movement_id).where(MovementLine.item_id == filters.item_id)
         conditions.append(Movement.id.in_(with_item.correlate(None)))
     if filters.q:
-        found = select(Employee.id).where(build_search_filter(filters.q, Employee.search_text))
-        conditions.append(Movement.employee_id.in_(found.correlate(None)))
+        conditions.append(build_employee_search_condition(filters.q))
     return conditions
+
+
+def build_employee_search_condition(term: str) -> ColumnElement[bool]:
+    found = select(Employee.id).where(build_search_filter(term, Employee.search_text))
+    # The planner cannot estimate a text search, and would scan every movement for a rare name.
+    found_ids = db.session.scalars(found.limit(MAX_LISTED_EMPLOYEE_COUNT + 1)).all()
+    if len(found_ids) <= MAX_LISTED_EMPLOYEE_COUNT:
+        return Movement.employee_id.in_(found_ids)
+    return Movement.employee_id.in_(found.correlate(None))
 
 
 def list_movements(caller: Caller, query: MovementQuery) -> PageResult[Movement]:
     conditions = build_movement_conditions(query)
     if not caller.is_admin:
-        conditions.append(build_device_condition(caller.require_approved_device().id))
+        conditions.append(or_(*build_device_conditions(caller.require_approved_device().id)))
     return paginate_movements(conditions, query, newest_first=True)
 
 

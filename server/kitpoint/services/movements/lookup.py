@@ -13,12 +13,13 @@ from kitpoint.services.locks import lock_employee, lock_request_id
 from kitpoint.services.records import get_record
 
 
-def build_device_condition(device_id: UUID) -> ColumnElement[bool]:
-    """Match the movements that a device recorded or sent."""
-    # The inequality matches the partial index `ix_movements_other_sender`.
-    return (Movement.device_id == device_id) | (
-        (Movement.sender_device_id == device_id) & (Movement.sender_device_id != Movement.device_id)
-    )
+def build_device_conditions(device_id: UUID) -> list[ColumnElement[bool]]:
+    """Return one condition for what a device recorded, and one for what it only sent."""
+    return [
+        Movement.device_id == device_id,
+        (Movement.sender_device_id == device_id)
+        & (Movement.sender_device_id != Movement.device_id),
+    ]
 
 
 def get_visible_movement(caller: Caller, movement_id: UUID) -> Movement:

@@ -1,6 +1,5 @@
 """One page of a pass over the snapshot: a full fetch, or a delta since the previous pass."""
 
-from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
@@ -12,12 +11,18 @@ from kitpoint.services.devices import record_device_contact
 from kitpoint.services.organisation import get_organisation
 from kitpoint.services.snapshot.changes import ChangeWindow, read_database_position
 from kitpoint.services.snapshot.cursor import Cursor, decode_cursor, encode_cursor
-from kitpoint.services.snapshot.sections import PAGED_SECTIONS, load_last_sizes, select_stock
+from kitpoint.services.snapshot.sections import (
+    PAGED_SECTIONS,
+    Record,
+    fetch_rows,
+    load_last_sizes,
+    select_stock,
+)
 from kitpoint.transactions import commit_transaction
 
 PAGE_ROW_COUNT = 4000
 
-type RowsBySection = dict[str, dict[UUID, Any]]
+type RowsBySection = dict[str, dict[UUID, Record]]
 
 
 def read_snapshot_page(device: Device, query: SnapshotQuery) -> SnapshotResponse:
@@ -35,9 +40,9 @@ def read_snapshot_page(device: Device, query: SnapshotQuery) -> SnapshotResponse
     changes = ChangeWindow(cursor.since, position.snapshot) if cursor.since else None
 
     rows, next_cursor = read_sections(device, changes, cursor, position.snapshot)
-    stock: Sequence[Any] = []
+    stock: list[Record] = []
     if next_cursor is None:
-        stock = db.session.execute(select_stock(device, changes)).all()
+        stock = fetch_rows(select_stock(device, changes))
         if cursor.pass_start:
             add_changed_rows(rows, device, ChangeWindow(cursor.pass_start, position.snapshot))
 
@@ -70,38 +75,36 @@ def read_sections(
         id_column = statement.selected_columns.id
         if index == cursor.section_index and cursor.after_id:
             statement = statement.where(id_column > UUID(cursor.after_id))
-        found = db.session.execute(statement.order_by(id_column).limit(remaining_count)).all()
-        rows[name] = {row.id: row for row in found}
+        found = fetch_rows(statement.order_by(id_column).limit(remaining_count))
+        rows[name] = {row["id"]: row for row in found}
         remaining_count -= len(found)
         if remaining_count == 0:
             pass_start = cursor.pass_start or snapshot
-            return rows, Cursor(cursor.since, pass_start, index, str(found[-1].id))
+            return rows, Cursor(cursor.since, pass_start, index, str(found[-1]["id"]))
     return rows, None
 
 
 def add_changed_rows(rows: RowsBySection, device: Device, changes: ChangeWindow) -> None:
     """Add the rows that changed while the earlier pages of the pass were served."""
     for name, select_rows in PAGED_SECTIONS.items():
-        rows[name] |= {row.id: row for row in db.session.execute(select_rows(device, changes))}
+        rows[name] |= {row["id"]: row for row in fetch_rows(select_rows(device, changes))}
 
 
 def split_tombstones(rows: RowsBySection) -> dict[str, Any]:
     """Return the reply's lists, with deleted employees and closed assignments as ids only."""
     employees = rows["employees"].values()
     assignments = rows["assignments"].values()
-    current_employees = [row for row in employees if row.deleted_at is None]
-    last_sizes = load_last_sizes([row.id for row in current_employees])
+    current_employees = [row for row in employees if row["deleted_at"] is None]
+    last_sizes = load_last_sizes([row["id"] for row in current_employees])
     return {
-        "employees": [
-            {**row._asdict(), "last_sizes": last_sizes[row.id]} for row in current_employees
-        ],
+        "employees": [row | {"last_sizes": last_sizes[row["id"]]} for row in current_employees],
         "items": list(rows["items"].values()),
         "requirements": list(rows["requirements"].values()),
-        "assignments": [row._asdict() for row in assignments if row.qty > 0],
-        "movements": [row._asdict() for row in rows["movements"].values()],
+        "assignments": [row for row in assignments if row["qty"] > 0],
+        "movements": list(rows["movements"].values()),
         "deleted": {
-            "employee_ids": [row.id for row in employees if row.deleted_at is not None],
-            "assignment_ids": [row.id for row in assignments if row.qty == 0],
+            "employee_ids": [row["id"] for row in employees if row["deleted_at"] is not None],
+            "assignment_ids": [row["id"] for row in assignments if row["qty"] == 0],
             "requirement_ids": list(rows["deleted_requirements"]),
         },
     }

@@ -17,10 +17,18 @@ from kitpoint.models.item import Item
 from kitpoint.models.movement import Movement
 from kitpoint.models.requirement import Requirement
 from kitpoint.models.stock import Stock
-from kitpoint.services.movements.lookup import build_device_condition
+from kitpoint.services.movements.lookup import build_device_conditions
 from kitpoint.services.snapshot.changes import ChangeWindow
 
+type Record = dict[str, Any]
 type RowSelect = Select[*tuple[Any, ...]]
+
+
+def fetch_rows(statement: RowSelect) -> list[Record]:
+    # pydantic reads a dict ten times faster than a Row, and the connection skips the ORM's loading.
+    result = db.session.connection().execute(statement)
+    names = list(result.keys())
+    return [dict(zip(names, row, strict=True)) for row in result.all()]
 
 
 def select_employees(_device: Device, changes: ChangeWindow | None) -> RowSelect:
@@ -71,11 +79,12 @@ def select_assignments(_device: Device, changes: ChangeWindow | None) -> RowSele
 
 
 def select_movements(device: Device, changes: ChangeWindow | None) -> RowSelect:
-    return select(
+    statuses = select(
         Movement.id, Movement.status, Movement.rejection_code, Movement.rejection_details
-    ).where(
-        build_device_condition(device.id), changes.build_condition(Movement) if changes else true()
-    )
+    ).where(changes.build_condition(Movement) if changes else true())
+    # Each branch of a union reads its own index; an OR would scan every device's movements.
+    branches = [statuses.where(condition) for condition in build_device_conditions(device.id)]
+    return select(union_all(*branches).subquery())
 
 
 # Each selects an `id` column, by which it is paged.
@@ -100,7 +109,7 @@ def load_last_sizes(employee_ids: Collection[UUID]) -> dict[UUID, dict[str, str]
     last_sizes: dict[UUID, dict[str, str]] = defaultdict(dict)
     if not employee_ids:
         return last_sizes
-    rows = db.session.execute(
+    rows = db.session.connection().execute(
         select(Assignment.employee_id, Assignment.item_id, Assignment.size)
         .ext(distinct_on(Assignment.employee_id, Assignment.item_id))
         .where(
@@ -111,6 +120,6 @@ def load_last_sizes(employee_ids: Collection[UUID]) -> dict[UUID, dict[str, str]
             Assignment.employee_id.desc(), Assignment.item_id.desc(), Assignment.issued_at.desc()
         )
     )
-    for employee_id, item_id, size in rows:
+    for employee_id, item_id, size in rows.all():
         last_sizes[employee_id][str(item_id)] = size
     return last_sizes

@@ -96,7 +96,7 @@ def get_stock_key(request: StockRowKey) -> StockKey:
 
 
 def get_destination_key(request: StockEntryCreate) -> StockKey | None:
-    is_transfer = request.entry_type == StockEntryType.TRANSFER
+    is_transfer = request.entry_type == "transfer"
     if request.destination_point_id is None:
         if is_transfer:
             raise FieldValidationError({"destinationPointId": "required"})
