@@ -181,6 +181,7 @@ test('movements and their detail', async ({page, admin}) => {
   await captureScreen(page, 'admin-movements/reverse', {hasForm: true});
   await pressButton(page, 'Reverse movement');
   await expect(page.getByText('Reversed by')).toBeVisible();
+  await page.getByText('Reversed by').scrollIntoViewIfNeeded();
   await captureState(page, 'admin-movements/detail-reversed');
   await pressButton(page, 'Back');
 

@@ -1,6 +1,7 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {buildEmployee} from '../../support/builders';
 import {replyWithImage} from '../../support/images';
+import {enterText, press, pressButton} from '../../support/interactions';
 import {
   buildPage,
   buildRejectedMovement,
@@ -11,10 +12,6 @@ import {
 import {replyWithError} from '../../support/replies';
 
 const OUT_OF_STOCK_MESSAGE = 'Cut gloves M: out of stock (2 needed, 1 left)';
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', {name}));
-}
 
 function renderList({
   filters,
@@ -58,7 +55,7 @@ describe('the list', () => {
     const {server} = await renderList();
 
     await pressButton(/^Type/);
-    fireEvent.press(await screen.findByRole('radio', {name: 'Return'}));
+    await press('radio', 'Return');
 
     await expectListQuery(server, {type: 'return'});
   });
@@ -70,7 +67,7 @@ describe('the list', () => {
     });
 
     await pressButton(/^Employee/);
-    fireEvent.press(await screen.findByRole('radio', {name: /Omar Haddad/}));
+    await press('radio', /Omar Haddad/);
 
     await expectListQuery(server, {employeeId: employee.id});
   });
@@ -162,10 +159,7 @@ describe('the detail', () => {
     });
 
     await pressButton('Reverse');
-    fireEvent.changeText(
-      await screen.findByLabelText('Reason'),
-      'Wrong person',
-    );
+    await enterText('Reason', 'Wrong person');
     await pressButton('Reverse movement');
 
     await screen.findByText('Movement reversed');

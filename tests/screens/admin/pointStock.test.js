@@ -1,5 +1,6 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {encodeStockKey} from '../../../src/domain/stockEntries';
+import {enterText, press, pressButton} from '../../support/interactions';
 import {
   buildPage,
   buildStockLevel,
@@ -9,14 +10,6 @@ import {failConnection} from '../../support/replies';
 
 const level = buildStockLevel();
 const stockKey = {pointId: level.pointId, itemId: level.itemId, size: 'M'};
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', {name}));
-}
-
-async function enterText(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
 
 function renderLevels(levels) {
   return renderInventoryRoute(
@@ -62,7 +55,7 @@ describe('the list of levels', () => {
   test('says so when nothing is running low', async () => {
     await renderLevels([level]);
 
-    fireEvent.press(await screen.findByRole('radio', {name: 'Running low'}));
+    await press('radio', 'Running low');
 
     expect(await screen.findByText('Nothing is running low')).toBeOnTheScreen();
   });
@@ -132,7 +125,7 @@ describe('a stock entry', () => {
 
     await pressButton('Transfer');
     await pressButton(/To point/);
-    fireEvent.press(await screen.findByRole('radio', {name: 'Workshop'}));
+    await press('radio', 'Workshop');
     await enterText('Quantity to transfer', '4');
     await pressButton('Save');
 

@@ -13,11 +13,12 @@ export function AdminMovementRow({movement, showsEmployee = true, ...props}) {
   const texts = showsEmployee
     ? {
         title: getEmployeeLabel(movement, t),
-        subtitle: joinParts(
-          lines,
-          format.formatTime(movement.handedOverAt),
+        subtitle: [
+          joinParts(lines, format.formatTime(movement.handedOverAt)),
           movement.pointName,
-        ),
+        ]
+          .filter(Boolean)
+          .join('\n'),
         muted: movement.isEmployeeDeleted,
       }
     : {
@@ -31,7 +32,6 @@ export function AdminMovementRow({movement, showsEmployee = true, ...props}) {
     <ListRow
       leading={<MovementTypeIcon type={movement.type} />}
       trailing={!isApplied && <MovementStatusPill status={movement.status} />}
-      chevron={isApplied}
       {...texts}
       {...props}
     />

@@ -83,7 +83,7 @@ export function PointStockScreen({navigation, route}) {
         <ButtonRow>
           <Button
             variant="secondary"
-            icon="tray-arrow-up"
+            icon="file-upload-outline"
             label={t('levels.import')}
             onPress={() => navigation.navigate('AdminImport', {kind: 'stock'})}
           />

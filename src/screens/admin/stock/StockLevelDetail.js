@@ -11,6 +11,7 @@ import {
   QueryView,
   Screen,
   SectionHeader,
+  StatusPill,
   Text,
 } from '../../../components';
 import {createId} from '../../../domain/ids';
@@ -21,7 +22,6 @@ import {ENTRY_APPEARANCES} from './entryAppearances';
 import {MinimumQtySheet} from './MinimumQtySheet';
 import {StockEntrySheet} from './StockEntrySheet';
 import {StockLedger} from './StockLedger';
-import {LowStockPill} from './StockLevelRow';
 
 const ENTRY_TYPES = ['goods_receipt', 'count', 'transfer', 'write_off'];
 
@@ -72,6 +72,7 @@ function LevelCard({level}) {
           trailing={
             <Text
               variant="display"
+              color={level.isLow ? 'warning' : 'default'}
               aria-label={t('level.inStock', {qty: level.qty})}>
               {format.formatNumber(level.qty)}
             </Text>
@@ -87,7 +88,15 @@ function LevelCard({level}) {
               ? t('minimum.none')
               : t('minimum.warnsAt', {qty: level.minimumQty})
           }
-          trailing={level.isLow && <LowStockPill qty={level.qty} />}
+          trailing={
+            level.isLow && (
+              <StatusPill
+                tone="warning"
+                icon="alert-outline"
+                label={t('levels.low')}
+              />
+            )
+          }
           chevron
           onPress={() => setIsEditingMinimum(true)}
         />

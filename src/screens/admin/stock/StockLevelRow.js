@@ -26,7 +26,7 @@ export function StockLevelRow({level, ...props}) {
   );
 }
 
-export function LowStockPill({qty}) {
+function LowStockPill({qty}) {
   const {t} = useTranslation('adminStock');
   return qty === 0 ? (
     <StatusPill tone="error" label={t('levels.outOfStock')} />
