@@ -13,6 +13,7 @@ import {MovementRow} from '../../components/cards/MovementRow';
 import {createDefaultPeriod, resolvePeriod} from '../../domain/historyPeriod';
 import {useFormat} from '../../formatting';
 import {useHistory} from '../../queries/history';
+import {useSyncOnRefetch} from '../../queries/useSyncOnRefetch';
 import {useToday} from '../../queries/today';
 import {selectSyncStatus} from '../../store/syncSlice';
 import {MovementDetail} from './MovementDetail';
@@ -57,6 +58,7 @@ export function HistoryScreen() {
   const query = useHistory(
     onlyFailed ? {onlyFailed} : {fromDay: range.from, toDay: range.to, type},
   );
+  const syncingQuery = useSyncOnRefetch(query);
 
   const empty = onlyFailed
     ? {
@@ -95,7 +97,7 @@ export function HistoryScreen() {
           )}
         </>
       }
-      query={query}
+      query={syncingQuery}
       empty={empty}
       getSectionTitle={movement => format.formatDay(movement.handedOverAt)}
       renderRow={movement => (

@@ -75,7 +75,8 @@ function FactsCard({movement}) {
             label: t('detail.identification'),
             value: t(`detail.identMethods.${movement.identMethod}`),
           },
-          {
+          // Erasure removes the coordinates, so whether there were any is unknown.
+          !movement.isEmployeeDeleted && {
             label: t('detail.location'),
             value: hasLocation
               ? t('detail.hasLocation')

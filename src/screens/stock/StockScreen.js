@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {ChipGroup, ListScreen, useSearch} from '../../components';
 import {filterStockSummaries, summarizeStock} from '../../domain/stockSummary';
 import {usePointStock} from '../../queries/roster';
-import {useSyncNow} from '../../queries/sync';
+import {useSyncOnRefetch} from '../../queries/useSyncOnRefetch';
 import {SnapshotAgeBanner} from '../identification/SnapshotAgeBanner';
 import {StockItemCard} from './StockItemCard';
 
@@ -11,8 +11,8 @@ export function StockScreen() {
   const {t} = useTranslation('stock');
   const search = useSearch();
   const [onlyLow, setOnlyLow] = useState(false);
-  const {data, isPending, error, refetch} = usePointStock();
-  const syncNow = useSyncNow();
+  const query = useSyncOnRefetch(usePointStock());
+  const {data} = query;
   const summaries = useMemo(() => (data ? summarizeStock(data) : []), [data]);
   const lowCount = summaries.filter(summary => summary.isLow).length;
 
@@ -48,11 +48,7 @@ export function StockScreen() {
           <SnapshotAgeBanner />
         </>
       }
-      query={{
-        isPending,
-        error,
-        refetch: error ? refetch : () => syncNow.mutateAsync(),
-      }}
+      query={query}
       items={filterStockSummaries(summaries, {
         searchText: search.term,
         onlyLow,

@@ -1,8 +1,8 @@
 import {
   act,
-  fireEvent,
+  fireEventAsync,
   screen,
-  waitForElementToBeRemoved,
+  waitFor,
 } from '@testing-library/react-native';
 import {createTestPlatform} from '../../../dev/testing/createTestPlatform';
 import {
@@ -60,14 +60,14 @@ async function sendIssueDaysAgo(dayCount, send = sendIssue) {
 
 async function openHistory(options) {
   await renderApp({app: terminal, ...options});
-  fireEvent.press(await screen.findByRole('tab', {name: 'History'}));
+  await fireEventAsync.press(await screen.findByRole('tab', {name: 'History'}));
 }
 
 const findRow = (name = /^Marta Silva/) => screen.findByRole('button', {name});
 
 async function openMovement(name) {
   await openHistory();
-  fireEvent.press(await findRow(name));
+  await fireEventAsync.press(await findRow(name));
   await screen.findByText('Movement ID');
 }
 
@@ -101,11 +101,11 @@ describe('the list', () => {
     await openHistory();
     await findRow(/^Marta Silva, Issue/);
 
-    fireEvent.press(screen.getByRole('radio', {name: 'Return'}));
+    await fireEventAsync.press(screen.getByRole('radio', {name: 'Return'}));
 
-    await waitForElementToBeRemoved(() =>
-      screen.queryByRole('button', {name: /^Marta Silva, Issue/}),
-    );
+    const countIssueRows = () =>
+      screen.queryAllByRole('button', {name: /^Marta Silva, Issue/}).length;
+    await waitFor(() => expect(countIssueRows()).toBe(0));
     expect(await findRow(/^Marta Silva, Return/)).toBeOnTheScreen();
   });
 
@@ -114,8 +114,12 @@ describe('the list', () => {
     await openHistory();
     await screen.findByText('No movements here');
 
-    fireEvent.press(screen.getByRole('button', {name: 'Period: Last 7 days'}));
-    fireEvent.press(await screen.findByRole('radio', {name: 'Last 30 days'}));
+    await fireEventAsync.press(
+      screen.getByRole('button', {name: 'Period: Last 7 days'}),
+    );
+    await fireEventAsync.press(
+      await screen.findByRole('radio', {name: 'Last 30 days'}),
+    );
 
     expect(await findRow()).toBeOnTheScreen();
   });
@@ -125,7 +129,7 @@ describe('the list', () => {
     await sendIssue();
     await openHistory();
 
-    fireEvent.press(
+    await fireEventAsync.press(
       await screen.findByRole('button', {name: /1 movement failed/}),
     );
 
@@ -139,7 +143,7 @@ describe('the list', () => {
     await sendIssue();
     await openHistory({window: TABLET});
 
-    fireEvent.press(await findRow());
+    await fireEventAsync.press(await findRow());
 
     await screen.findByText('Movement ID');
     expect(screen.getByRole('radio', {name: 'Exchange'})).toBeVisible();
@@ -173,7 +177,7 @@ describe('the detail', () => {
     const movementId = await sendRejectedIssue();
     await openMovement();
 
-    fireEvent.press(screen.getByRole('button', {name: 'Retry'}));
+    await fireEventAsync.press(screen.getByRole('button', {name: 'Retry'}));
 
     await screen.findByText('Sent');
     expect(terminal.getStoredIds()).toEqual([movementId]);

@@ -1,4 +1,4 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {fireEventAsync, screen, waitFor} from '@testing-library/react-native';
 import {createTestPlatform} from '../../../dev/testing/createTestPlatform';
 import {PasskeysScreen} from '../../../src/screens/settings/PasskeysScreen';
 import {renderScreen} from '../../support/renderApp';
@@ -12,7 +12,7 @@ const PASSKEY = {
 };
 
 const press = async name =>
-  fireEvent.press(await screen.findByRole('button', {name}));
+  fireEventAsync.press(await screen.findByRole('button', {name}));
 
 async function renderPasskeys({storedPasskeys = [], ...passkeysAdapter}) {
   const platform = createTestPlatform();

@@ -1,4 +1,4 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {fireEventAsync, screen, waitFor} from '@testing-library/react-native';
 import {createTestPlatform} from '../../../dev/testing/createTestPlatform';
 import {SettingsScreen} from '../../../src/screens/settings/SettingsScreen';
 import {selectThemePreference} from '../../../src/store/preferencesSlice';
@@ -10,7 +10,7 @@ import {startTerminal} from '../../support/startTerminal';
 
 const renderSettings = options => renderScreen(<SettingsScreen />, options);
 const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, {name}));
+  fireEventAsync.press(await screen.findByRole(role, {name}));
 
 async function renderWithQueuedMovement() {
   const terminal = await startTerminal({platform: createTestPlatform()});

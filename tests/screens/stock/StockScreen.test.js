@@ -1,9 +1,10 @@
 import {
   act,
-  fireEvent,
+  fireEventAsync,
   screen,
-  waitForElementToBeRemoved,
+  waitFor,
 } from '@testing-library/react-native';
+import {RefreshControl} from 'react-native';
 import {createTestPlatform} from '../../../dev/testing/createTestPlatform';
 import {StockScreen} from '../../../src/screens/stock/StockScreen';
 import {buildItem, buildStock} from '../../support/builders';
@@ -41,7 +42,9 @@ test('a low size says so in words, with its minimum', async () => {
 test('"Running low" hides the items that have enough', async () => {
   await renderStock();
 
-  fireEvent.press(screen.getByRole('radio', {name: 'Running low (1)'}));
+  await fireEventAsync.press(
+    screen.getByRole('radio', {name: 'Running low (1)'}),
+  );
 
   expect(screen.queryByText('Safety helmet')).toBeNull();
   expect(screen.getByText('Cut gloves')).toBeOnTheScreen();
@@ -50,9 +53,13 @@ test('"Running low" hides the items that have enough', async () => {
 test('the search narrows the list', async () => {
   await renderStock();
 
-  fireEvent.changeText(screen.getByLabelText('Search by name or SKU'), 'glv');
+  await fireEventAsync.changeText(
+    screen.getByLabelText('Search by name or SKU'),
+    'glv',
+  );
 
-  await waitForElementToBeRemoved(() => screen.queryByText('Safety helmet'));
+  const countHelmetCards = () => screen.queryAllByText('Safety helmet').length;
+  await waitFor(() => expect(countHelmetCards()).toBe(0));
   expect(screen.getByText('Cut gloves')).toBeOnTheScreen();
 });
 
@@ -66,6 +73,17 @@ test('a queued issue lowers the level', async () => {
   await act(() => terminal.queueIssuesOffline(2));
 
   expect(await screen.findByLabelText('Size M · 4 in stock')).toBeOnTheScreen();
+});
+
+test('pulling to refresh fetches the levels from the server', async () => {
+  const {server} = await renderStock();
+  server.data.stock = [buildStock(helmet, {qty: 30})];
+
+  await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+
+  expect(
+    await screen.findByLabelText('Size M · 30 in stock'),
+  ).toBeOnTheScreen();
 });
 
 test('an empty catalog says who fills it', async () => {
