@@ -51,15 +51,14 @@ export function createSyncTasks({
   const fetchSnapshot = createSnapshotFetcher({
     ...dependencies,
     // A full fetch supplies the serverId of earlier movements, and requeues any that the server lost.
-    onFullFetch() {
-      movements.run();
-      uploads.run();
-    },
+    onFullFetch: movements.run,
   });
 
   const snapshot = createTask(canConnect, async () => {
     if (isApproved()) {
       await fetchSnapshot();
+      // The snapshot may report a movement as stored whose POST reply was lost.
+      uploads.runUnlessBackingOff();
     } else {
       await binding.refreshDevice();
       await binding.refreshOrganisation();

@@ -165,3 +165,14 @@ test('start-up deletes only the media that belongs to no movement or draft', asy
 
   expect(await listMediaDirectories()).toEqual([movementId, 'draft']);
 });
+
+test('media is uploaded when only the snapshot reports that the movement was stored', async () => {
+  terminal.server.on('POST /movements', failConnection);
+  const id = await issueAndWait();
+
+  terminal.server.data.movementStatuses = [{id, status: 'applied'}];
+  terminal.server.publishChange('movements');
+  await terminal.waitUntilIdle();
+
+  expect(await terminal.getSyncState(id)).toBe('sent');
+});
