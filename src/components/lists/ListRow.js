@@ -69,10 +69,7 @@ export function ListRow({
           {...touchableProps}>
           {leading}
           <View style={styles.texts}>
-            <Text
-              variant="label"
-              color={muted ? 'secondary' : 'default'}
-              style={muted && styles.muted}>
+            <Text variant="label" color={muted ? 'secondary' : 'default'}>
               {title}
             </Text>
             {Boolean(subtitle) && (
@@ -127,7 +124,6 @@ const useStyles = createThemedStyles(({tones}) => ({
   selected: {backgroundColor: tones.primary.background},
   disabled: {opacity: 0.5},
   texts: {flex: 1},
-  muted: {fontStyle: 'italic'},
   trailing: {maxWidth: '42%'},
   chevron: {marginHorizontal: -spacing.xs},
   action: {paddingLeft: spacing.md},

@@ -33,7 +33,7 @@ function PointCard({point, isSelected, onPress}) {
         leading={<IconBadge icon="warehouse" />}
         title={point.name}
         subtitle={point.code}
-        trailing={isSelected && <SelectionMark checked />}
+        action={isSelected && <SelectionMark checked />}
       />
     </Card>
   );

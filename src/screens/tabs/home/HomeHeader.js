@@ -5,7 +5,7 @@ import {Row, Text} from '../../../components';
 import {getFirstName, useFormat} from '../../../formatting';
 import {selectPoint} from '../../../store/deviceSlice';
 import {selectOperator} from '../../../store/sessionSlice';
-import {spacing} from '../../../theme';
+import {spacing, useIsLargeText} from '../../../theme';
 import {SyncPill} from './SyncStatus';
 
 /** `time` is 'HH:mm'. */
@@ -21,6 +21,7 @@ export function HomeHeader() {
   const format = useFormat();
   const operator = useSelector(selectOperator);
   const point = useSelector(selectPoint);
+  const isLargeText = useIsLargeText();
   const dayPeriod = getDayPeriod(format.formatTime(Date.now()));
   return (
     <Row style={styles.header}>
@@ -31,8 +32,9 @@ export function HomeHeader() {
         <Text role="heading" variant="title">
           {point.name}
         </Text>
+        {isLargeText && <SyncPill />}
       </View>
-      <SyncPill style={styles.pill} />
+      {!isLargeText && <SyncPill style={styles.pill} />}
     </Row>
   );
 }
