@@ -2,6 +2,7 @@ import {
   expectHome,
   openApp,
   openBoundApp,
+  openTab,
   pressButton,
   setControls,
   signIn,
@@ -67,6 +68,11 @@ test('Home in Brazilian Portuguese', async ({page, admin}) => {
   await page.reload();
   await expect(page.getByText('1 pendente')).toBeVisible();
   await captureScreen(page, 'home/portuguese');
+
+  await openTab(page, 'Histórico');
+  await pressButton(page, /^Período/);
+  await expect(page.getByText('sáb', {exact: true})).toBeVisible();
+  await captureState(page, 'home/portuguese-calendar');
 });
 
 test('start-up', async ({page}) => {

@@ -12,7 +12,7 @@ export {Spinner} from './basics/Spinner';
 export {Text} from './basics/Text';
 export {Touchable} from './basics/Touchable';
 export {Button, ButtonRow} from './buttons/Button';
-export {Chip, ChipGroup} from './buttons/Chip';
+export {Chip, ChipGroup, ChipScroller} from './buttons/Chip';
 export {IconButton} from './buttons/IconButton';
 export {Card} from './cards/Card';
 export {DetailGrid} from './cards/DetailGrid';

@@ -46,7 +46,7 @@ export function Button({
           variant="caption"
           color="secondary"
           align="center"
-          aria-live="polite">
+          accessibilityLiveRegion="polite">
           {disabledReason}
         </Text>
       )}

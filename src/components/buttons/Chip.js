@@ -54,7 +54,6 @@ export function ChipGroup({
   scroll = false,
   style,
 }) {
-  const styles = useStyles();
   const chips = (
     <Row
       role="radiogroup"
@@ -76,9 +75,12 @@ export function ChipGroup({
       ))}
     </Row>
   );
-  if (!scroll) {
-    return chips;
-  }
+  return scroll ? <ChipScroller>{chips}</ChipScroller> : chips;
+}
+
+/** One line of chips that scrolls sideways. */
+export function ChipScroller({children}) {
+  const styles = useStyles();
   return (
     <ScrollView
       horizontal
@@ -86,7 +88,7 @@ export function ChipGroup({
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
       contentContainerStyle={styles.scrollerContent}>
-      {chips}
+      {children}
     </ScrollView>
   );
 }
@@ -112,5 +114,5 @@ const useStyles = createThemedStyles(({colors}) => ({
   disabledLabel: {textDecorationLine: 'line-through'},
   // The negative margin lets the chips scroll through the screen's gutter.
   scroller: {flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg},
-  scrollerContent: {paddingHorizontal: spacing.lg},
+  scrollerContent: {gap: spacing.sm, paddingHorizontal: spacing.lg},
 }));

@@ -87,7 +87,7 @@ export function Calendar({from, to = from, onSelectDay}) {
         <Text
           variant="label"
           align="center"
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           style={styles.heading}>
           {format.formatMonth(monthDay)}
         </Text>
@@ -139,6 +139,6 @@ const useStyles = createThemedStyles(({colors, tones}) => ({
     borderColor: 'transparent',
   },
   today: {borderColor: colors.primary},
-  inRange: {backgroundColor: tones.primary.background},
+  inRange: {borderRadius: 0, backgroundColor: tones.primary.background},
   endpoint: {backgroundColor: colors.fill},
 }));

@@ -47,6 +47,7 @@ function DateRangeSheet({initialRange, onApply, onClose}) {
       onClose={onClose}
       footer={<Button label={t('apply')} onPress={() => onApply(range)} />}>
       <ChipGroup
+        scroll
         label={t('dateRange.title')}
         options={presets}
         value={findPreset(presets, range)?.value}

@@ -28,7 +28,7 @@ export function QuantityStepper({
       <Text
         variant="heading"
         align="center"
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         style={styles.value}>
         {value}
       </Text>

@@ -102,7 +102,7 @@ export function CodeEntryScreen({route}) {
           {error && (
             <Text
               role="alert"
-              aria-live="assertive"
+              accessibilityLiveRegion="assertive"
               variant="bodyStrong"
               color="error"
               align="center">

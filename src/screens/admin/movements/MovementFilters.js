@@ -1,10 +1,9 @@
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet} from 'react-native';
-import {Chip, FilterSelect, useSearch} from '../../../components';
+import {StyleSheet} from 'react-native';
+import {Chip, ChipScroller, FilterSelect, useSearch} from '../../../components';
 import {useCatalog} from '../../../queries/catalog';
 import {useEmployees} from '../../../queries/employees';
 import {usePoints} from '../../../queries/points';
-import {spacing} from '../../../theme';
 
 const NO_FILTERS = {
   type: null,
@@ -29,12 +28,7 @@ export function MovementFilters({filters, onChange}) {
     values.map(value => ({value, label: getLabel(value)}));
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.chips}>
+    <ChipScroller>
       {activeCount > 0 && (
         <Chip
           icon="close"
@@ -83,7 +77,7 @@ export function MovementFilters({filters, onChange}) {
           t(`identMethods.${method}`),
         )}
       />
-    </ScrollView>
+    </ChipScroller>
   );
 }
 
@@ -144,8 +138,5 @@ function SearchedFilter({
 }
 
 const styles = StyleSheet.create({
-  // The negative margin lets the chips scroll through the screen's gutter.
-  scroller: {flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg},
-  chips: {gap: spacing.sm, paddingHorizontal: spacing.lg},
   namedChip: {maxWidth: 220},
 });
