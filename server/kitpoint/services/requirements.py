@@ -3,7 +3,8 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Integer, Text, cast, func, literal, select, union_all
+from sqlalchemy import Integer, Text, func, literal, select, union_all
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from kitpoint.errors import ConflictError, FieldValidationError
 from kitpoint.extensions import db
@@ -37,10 +38,9 @@ def list_departments(query: SearchQuery) -> PageResult[Any]:
     )
     required = select(Requirement.department_key, Requirement.department, literal(0), literal(1))
     spellings = union_all(staffed, required).subquery()
-    names_by_use = func.array_agg(spellings.c.name).aggregate_order_by(
-        spellings.c.employee_count.desc(), spellings.c.name
-    )
-    most_used_spelling = cast(names_by_use, ARRAY(Text))[1]
+    most_used_spelling = func.array_agg(
+        aggregate_order_by(spellings.c.name, spellings.c.employee_count.desc(), spellings.c.name)
+    )[1]
     search_text = func.fold_text(spellings.c.key, type_=Text)
     statement = (
         select(
