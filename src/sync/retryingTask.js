@@ -8,6 +8,7 @@ import {getRetryDelay} from '../domain/retrySchedule';
 export function createRetryingTask({operation, canRun, onChange}) {
   let currentRun = null;
   let isRunRequested = false;
+  let isRunRequestedOnSuccess = false;
   let failureCount = 0;
   let retryTimer = null;
   let error = null;
@@ -35,7 +36,9 @@ export function createRetryingTask({operation, canRun, onChange}) {
   async function runWhileRequested() {
     do {
       isRunRequested = false;
+      isRunRequestedOnSuccess = false;
       await runOnce();
+      isRunRequested ||= isRunRequestedOnSuccess && error === null;
     } while (isRunRequested && canRun());
     currentRun = null;
     onChange();
@@ -62,7 +65,10 @@ export function createRetryingTask({operation, canRun, onChange}) {
   }
 
   async function runUnlessBackingOff() {
-    if (retryTimer === null) {
+    if (currentRun) {
+      isRunRequestedOnSuccess = true;
+      await currentRun;
+    } else if (retryTimer === null) {
       await run();
     }
   }
