@@ -93,7 +93,7 @@ function LevelCard({level}) {
               <StatusPill
                 tone="warning"
                 icon="alert-outline"
-                label={t('levels.low')}
+                label={t('level.low')}
               />
             )
           }
