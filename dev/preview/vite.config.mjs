@@ -11,6 +11,8 @@ export default defineConfig({
   publicDir: `${DATA_DIRECTORY}/public`,
   clearScreen: false,
   plugins: [rnw()],
+  // Without 'jsnext:main', which would bundle moment twice and lose its locales.
+  resolve: {mainFields: ['browser', 'module', 'main']},
   build: {
     outDir: `${DATA_DIRECTORY}/preview`,
     emptyOutDir: true,
