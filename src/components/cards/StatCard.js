@@ -1,12 +1,14 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 
-import {spacing} from '../../theme';
+import {spacing, textStyles} from '../../theme';
 import {IconBadge} from '../basics/IconBadge';
 import {Text} from '../basics/Text';
 import {Row} from '../layout/Flex';
 import {Card} from './Card';
 
 export function StatCard({value, label, icon, tone, onPress, style}) {
+  const {fontScale} = useWindowDimensions();
+  const lineHeight = textStyles.display.lineHeight * Math.max(fontScale, 1);
   return (
     <Card
       accessible
@@ -14,7 +16,12 @@ export function StatCard({value, label, icon, tone, onPress, style}) {
       aria-label={`${label}: ${value}`}
       onPress={onPress}
       style={[styles.card, style]}>
-      <Row gap="xs" justify="space-between">
+      {/* An icon that does not fit beside a long value wraps out of sight. */}
+      <Row
+        gap="xs"
+        justify="space-between"
+        wrap
+        style={[styles.valueLine, {maxHeight: lineHeight}]}>
         <Text
           variant="display"
           numberOfLines={1}
@@ -33,5 +40,6 @@ export function StatCard({value, label, icon, tone, onPress, style}) {
 
 const styles = StyleSheet.create({
   card: {flexGrow: 1, gap: 0, padding: spacing.md},
-  value: {flexShrink: 1, fontSize: 24},
+  valueLine: {overflow: 'hidden'},
+  value: {flexShrink: 1, fontSize: 23},
 });
