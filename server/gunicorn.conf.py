@@ -1,9 +1,12 @@
 """Production settings. Never add `preload_app`: live updates between workers would be lost."""
 
+import logging
 import os
 
 # Set before a worker imports numpy. Face matching scales by processes, not by BLAS threads.
 os.environ.setdefault("OPENBLAS_NUM_THREADS", "1")
+
+logging.basicConfig(format="[%(asctime)s] [%(process)d] [%(levelname)s] %(name)s: %(message)s")
 
 HTTP_THREAD_COUNT = 32
 # The default of `Settings`, which the master process does not import.

@@ -23,6 +23,8 @@ def create_app(settings: Settings | None = None, face_matcher: object | None = N
     """Build the application. `face_matcher` replaces the dlib matcher when it is given."""
     settings = settings or load_settings()
     app = Flask("kitpoint", static_folder=None)
+    # A path with an empty variable is a 404, not a redirect to another route.
+    app.url_map.merge_slashes = False
     app.config.update(build_flask_config(settings) | build_database_config(settings))
     app.extensions["settings"] = settings
     if face_matcher is not None:

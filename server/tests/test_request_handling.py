@@ -1,3 +1,4 @@
+import io
 import json
 import logging
 
@@ -5,6 +6,7 @@ import pytest
 from openapi_spec_validator import validate
 
 from kitpoint.api.openapi import build_openapi_document
+from kitpoint.extensions import db
 from kitpoint.services import points
 from tests.support.factories import create_point
 
@@ -67,7 +69,7 @@ def test_partial_update_refuses_null_for_a_required_field(admin_client):
     assert response.json["details"]["fields"] == {"name": "invalid"}
 
 
-@pytest.mark.parametrize("path", ["/no-such-route", "/points/not-a-uuid"])
+@pytest.mark.parametrize("path", ["/no-such-route", "/points/not-a-uuid", "/employees//photo"])
 def test_unknown_path_has_the_error_shape(admin_client, path):
     response = admin_client.get(path)
 
@@ -97,6 +99,24 @@ def test_database_error_is_logged_without_the_row(admin_client, monkeypatch, cap
 
     assert "ck_points_coordinates_are_paired" in caplog.text
     assert "marta" not in caplog.text.lower()
+
+
+def test_upload_is_received_without_holding_a_database_connection(admin_client):
+    pool = db.engine.pool
+    connection_counts = set()
+
+    class ObservedStream(io.BytesIO):
+        def readinto(self, buffer):
+            connection_counts.add(pool.checkedout())
+            return super().readinto(buffer)
+
+    admin_client.post(
+        "/imports/employees",
+        input_stream=ObservedStream(b"--boundary--"),
+        content_type="multipart/form-data; boundary=boundary",
+    )
+
+    assert connection_counts == {0}
 
 
 def test_replies_are_not_cacheable(admin_client):

@@ -16,7 +16,7 @@ from werkzeug.datastructures import CombinedMultiDict, MultiDict
 from kitpoint.api.access import Access, authorize_request
 from kitpoint.api.validation import convert_validation_error
 from kitpoint.errors import NotFoundError
-from kitpoint.transactions import commit_transaction
+from kitpoint.transactions import commit_transaction, roll_back_transaction
 
 MEGABYTE = 1024 * 1024
 MAX_JSON_BYTES = MEGABYTE
@@ -80,6 +80,9 @@ def route(
         def handle_request(**path_values: str) -> Response:
             request.max_content_length = operation.max_body_bytes
             caller = authorize_request(operation.access)
+            if "form" in operation.input_models:
+                receive_upload()
+                caller = authorize_request(operation.access)
             arguments = parse_path(operation, path_values) | parse_inputs(operation)
             if operation.takes_caller:
                 arguments["caller"] = caller
@@ -102,6 +105,15 @@ def get_operation(view: View) -> Operation:
 def get_response_model(return_type: Any) -> type[BaseModel] | None:
     model = get_args(return_type)[0] if get_origin(return_type) is Reply else return_type
     return model if issubclass(model, BaseModel) else None
+
+
+def receive_upload() -> None:
+    """Read a multipart body without holding a pooled connection, as a slow client takes minutes.
+
+    This ends the transaction, so the caller must be loaded again.
+    """
+    roll_back_transaction()
+    request.get_data(parse_form_data=True)
 
 
 def parse_path(operation: Operation, path_values: dict[str, str]) -> dict[str, Any]:

@@ -1,10 +1,9 @@
 """Keyset paging: the cursor holds the sort key of the last row, so every page costs the same."""
 
 import base64
-from collections.abc import Hashable, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date, datetime
-from functools import cache
 from typing import Annotated, Any
 
 from pydantic import Field, TypeAdapter
@@ -72,13 +71,12 @@ def decode_cursor(cursor: str, order_by: Sequence[SortColumn]) -> list[ColumnEle
     try:
         values = from_json(base64.urlsafe_b64decode(cursor))
         return [
-            literal(get_adapter(column.type.python_type).validate_python(value), column.type)
+            literal(create_adapter(column.type.python_type).validate_python(value), column.type)
             for column, value in zip(order_by, values, strict=True)
         ]
     except (ValueError, TypeError):
         raise FieldValidationError({"cursor": "invalid"}) from None
 
 
-@cache
-def get_adapter(python_type: Hashable) -> TypeAdapter[Any]:
+def create_adapter(python_type: type) -> TypeAdapter[Any]:
     return TypeAdapter(BOUNDED_CURSOR_TYPES.get(python_type, python_type))

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {getEquippedShare} from '../../../domain/compliance';
 import {useFormat} from '../../../formatting';
 
 /**
@@ -13,7 +14,9 @@ export function useMenuTiles({counts, overview, reviewCount}) {
     count === undefined ? undefined : t(`menu.counts.${name}`, {count});
   const buildBadge = (name, count, tone) =>
     count > 0 && {label: t(`menu.badges.${name}`, {count}), tone};
-  const {equippedCount, employeeCount} = overview?.fullyEquipped ?? {};
+  const equippedShare = overview
+    ? getEquippedShare(overview.fullyEquipped)
+    : null;
 
   const tiles = [
     {
@@ -22,9 +25,9 @@ export function useMenuTiles({counts, overview, reviewCount}) {
       icon: 'chart-box-outline',
       accent: 'blue',
       subtitle:
-        employeeCount > 0 &&
+        equippedShare !== null &&
         t('menu.fullyEquipped', {
-          share: format.formatPercent(equippedCount / employeeCount),
+          share: format.formatPercent(equippedShare),
         }),
     },
     {
