@@ -1,6 +1,13 @@
 import {AppError} from './AppError';
 
 const MAX_FILE_BYTES = 20 * 1024 * 1024;
+const REFUSAL_CODES = [
+  'unreadable_file',
+  'import_too_large',
+  'payload_too_large',
+  'workbook_too_large',
+  'too_many_rows',
+];
 
 /** The columns of each kind of import, in the order of its template. */
 export const IMPORT_FIELDS = {
@@ -25,6 +32,11 @@ export function checkImportFileSize({size}) {
   if (size > MAX_FILE_BYTES) {
     throw new AppError('import_too_large');
   }
+}
+
+/** Whether the file is the cause of `error`, so that sending it again cannot help. */
+export function isFileRefused({code}) {
+  return REFUSAL_CODES.includes(code);
 }
 
 /** A stock import is a count, which is worth recording even where it confirms the level. */

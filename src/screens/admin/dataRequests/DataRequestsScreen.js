@@ -12,7 +12,12 @@ export function DataRequestsScreen() {
   const search = useSearch();
   const [status, setStatus] = useState('open');
   const [isAdding, setIsAdding] = useState(false);
-  const requests = useDeletionRequests({q: search.term, status});
+  // A fulfilled request has no name left to search for.
+  const isSearchable = status === 'open';
+  const requests = useDeletionRequests({
+    q: isSearchable ? search.term : '',
+    status,
+  });
   const addAction = {
     label: t('requests.add'),
     onPress: () => setIsAdding(true),
@@ -22,7 +27,7 @@ export function DataRequestsScreen() {
     <>
       <ListScreen
         title={t('requests.title')}
-        search={search}
+        search={isSearchable ? search : undefined}
         searchPlaceholder={t('list.search')}
         addAction={addAction}
         filters={

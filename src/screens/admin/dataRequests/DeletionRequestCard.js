@@ -9,7 +9,6 @@ import {
   DetailGrid,
   IconBadge,
   ListRow,
-  StatusPill,
 } from '../../../components';
 import {useFormat} from '../../../formatting';
 import {useCancelDeletionRequest} from '../../../queries/deletionRequests';
@@ -39,13 +38,6 @@ export function DeletionRequestCard({request}) {
           subtitle={t('erasure.erasedOn', {
             date: format.formatDate(request.completedAt),
           })}
-          trailing={
-            <StatusPill
-              tone="success"
-              icon="check"
-              label={t('requests.statuses.done')}
-            />
-          }
         />
       )}
       <DetailGrid

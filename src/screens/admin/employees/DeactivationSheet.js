@@ -51,7 +51,10 @@ export function DeactivationSheet({employee, visible, onClose}) {
                 key={id}
                 leading={<CategoryIcon category={category} />}
                 title={itemName}
-                subtitle={joinParts(format.formatSize(size), `× ${qty}`)}
+                subtitle={joinParts(
+                  format.formatSize(size),
+                  qty > 1 && `× ${qty}`,
+                )}
               />
             ))}
           </CardList>

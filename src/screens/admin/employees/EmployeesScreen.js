@@ -53,8 +53,9 @@ export function EmployeesScreen({navigation}) {
       searchPlaceholder={t('list.search')}
       headerAction={
         <>
-          <IconButton {...importAction} />
+          <IconButton variant="outlined" {...importAction} />
           <IconButton
+            variant="outlined"
             icon="tray-arrow-down"
             label={t('list.export')}
             onPress={() => setOpenSheet('export')}

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {
   Banner,
   Button,
@@ -13,6 +14,7 @@ import {
   useCloseAssignment,
   useEmployeeAssignments,
 } from '../../../queries/assignments';
+import {spacing} from '../../../theme';
 import {SectionContent} from './SectionContent';
 
 export function HeldEquipment({employee}) {
@@ -52,7 +54,8 @@ export function HeldEquipment({employee}) {
             item={{name: assignment.itemName, category: assignment.category}}>
             <Button
               compact
-              variant="secondary"
+              variant="text"
+              style={styles.closeButton}
               label={t('equipment.close')}
               aria-label={`${t('equipment.close')}: ${assignment.itemName}`}
               onPress={() => setAssignmentToClose(assignment)}
@@ -81,3 +84,7 @@ export function HeldEquipment({employee}) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  closeButton: {alignSelf: 'flex-end', margin: -spacing.sm},
+});

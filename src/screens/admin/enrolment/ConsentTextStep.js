@@ -9,6 +9,7 @@ import {
   Screen,
   Text,
 } from '../../../components';
+import {getFirstName} from '../../../formatting';
 import {useOrganisation} from '../../../queries/organisation';
 
 export function ConsentTextStep({employee, onAgree, onDecline}) {
@@ -37,7 +38,7 @@ export function ConsentTextStep({employee, onAgree, onDecline}) {
               <Banner message={t('enrolment.matchingOff')} />
             )}
             <Text role="heading" variant="title">
-              {t('enrolment.readHeading', {name: employee.name})}
+              {t('enrolment.readHeading', {name: getFirstName(employee.name)})}
             </Text>
             <Card>
               <IconBadge icon="shield-lock-outline" tone="primary" />

@@ -1,15 +1,25 @@
 import {useTranslation} from 'react-i18next';
-import {Grid, StatCard} from '../../../components';
+import {StyleSheet} from 'react-native';
+import {Card, Column, Row, StatusPill, Text} from '../../../components';
 import {useFormat} from '../../../formatting';
 
-export const ACTION_APPEARANCES = {
+const ACTION_APPEARANCES = {
   create: {tone: 'success', icon: 'plus'},
   update: {tone: 'primary', icon: 'pencil-outline'},
   unchanged: {tone: 'neutral', icon: 'equal'},
 };
 
-export function ImportCounts({report}) {
+export function ImportActionPill({action}) {
   const {t} = useTranslation('adminImports');
+  return (
+    <StatusPill
+      {...ACTION_APPEARANCES[action]}
+      label={t(`actions.${action}`)}
+    />
+  );
+}
+
+export function ImportCounts({report}) {
   const format = useFormat();
   const counts = {
     create: report.createdCount,
@@ -17,15 +27,24 @@ export function ImportCounts({report}) {
     unchanged: report.unchangedCount,
   };
   return (
-    <Grid columns={3}>
-      {Object.entries(counts).map(([action, count]) => (
-        <StatCard
-          key={action}
-          value={format.formatNumber(count)}
-          label={t(`actions.${action}`)}
-          {...ACTION_APPEARANCES[action]}
-        />
-      ))}
-    </Grid>
+    <Card>
+      <Row wrap>
+        {Object.entries(counts).map(([action, count]) => (
+          <Column
+            key={action}
+            accessible
+            gap="xs"
+            align="center"
+            style={styles.count}>
+            <Text variant="title">{format.formatNumber(count)}</Text>
+            <Row>
+              <ImportActionPill action={action} />
+            </Row>
+          </Column>
+        ))}
+      </Row>
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({count: {flexGrow: 1}});

@@ -1,14 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {
-  Banner,
-  CardList,
-  ListRow,
-  SectionHeader,
-  StatusPill,
-} from '../../../components';
+import {Banner, CardList, ListRow, SectionHeader} from '../../../components';
 import {getWrittenRowCount} from '../../../domain/imports';
 import {joinParts, useFormat} from '../../../formatting';
-import {ACTION_APPEARANCES, ImportCounts} from './ImportCounts';
+import {ImportActionPill, ImportCounts} from './ImportCounts';
 
 const ROW_DESCRIBERS = {
   employees: (row, t) => ({
@@ -61,12 +55,7 @@ export function ImportPreview({kind, report}) {
           <ListRow
             key={index}
             {...ROW_DESCRIBERS[kind](row, t, format)}
-            trailing={
-              <StatusPill
-                {...ACTION_APPEARANCES[previewActions[index]]}
-                label={t(`actions.${previewActions[index]}`)}
-              />
-            }
+            trailing={<ImportActionPill action={previewActions[index]} />}
           />
         ))}
       </CardList>

@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import {isConnectionError} from '../../../api/ApiError';
 import {
   Button,
   Card,
@@ -12,7 +11,8 @@ import {
   StateView,
   SuccessMotion,
 } from '../../../components';
-import {getWrittenRowCount} from '../../../domain/imports';
+import {getWrittenRowCount, isFileRefused} from '../../../domain/imports';
+import {getErrorMessage} from '../../../formatting';
 import {ImportCounts} from './ImportCounts';
 import {ImportGuide} from './ImportGuide';
 import {ImportPreview} from './ImportPreview';
@@ -87,18 +87,28 @@ function PickedFile({kind, importer}) {
       </Card>
       {isChecking && <SkeletonList />}
       {previewError && (
-        <ErrorState
-          error={previewError}
-          onRetry={
-            isConnectionError(previewError) ? importer.retryPreview : undefined
-          }
-        />
+        <PreviewError error={previewError} onRetry={importer.retryPreview} />
       )}
       {report?.errorCount > 0 && <ImportProblems report={report} />}
       {report?.errorCount === 0 && (
         <ImportPreview kind={kind} report={report} />
       )}
     </>
+  );
+}
+
+function PreviewError({error, onRetry}) {
+  const {t} = useTranslation('adminImports');
+  if (!isFileRefused(error)) {
+    return <ErrorState error={error} onRetry={onRetry} />;
+  }
+  return (
+    <StateView
+      icon="file-alert-outline"
+      tone="error"
+      title={t('refused')}
+      message={getErrorMessage(error, t)}
+    />
   );
 }
 
