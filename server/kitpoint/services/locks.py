@@ -2,12 +2,18 @@
 
 from uuid import UUID
 
-from sqlalchemy import text
+from sqlalchemy import bindparam, select, text
 
 from kitpoint.extensions import db
 from kitpoint.models.employee import Employee
 
 ADVISORY_LOCK = text("SELECT pg_advisory_xact_lock(:key)")
+LOCK_EMPLOYEE = (
+    select(Employee)
+    .where(Employee.id == bindparam("employee_id"))
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
 
 
 def lock_request_id(request_id: UUID) -> None:
@@ -17,6 +23,4 @@ def lock_request_id(request_id: UUID) -> None:
 
 def lock_employee(employee_id: UUID) -> Employee | None:
     """Lock the row that guards an employee's movements, media and assignments."""
-    return db.session.get(
-        Employee, employee_id, with_for_update={"key_share": True}, populate_existing=True
-    )
+    return db.session.scalar(LOCK_EMPLOYEE, {"employee_id": employee_id})

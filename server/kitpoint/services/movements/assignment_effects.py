@@ -4,7 +4,7 @@ from collections import Counter
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from kitpoint.errors import ConflictError
 from kitpoint.extensions import db
@@ -19,16 +19,24 @@ from kitpoint.models.movement import LineDirection, Movement, MovementLine, Retu
 from kitpoint.services.assignments import compute_due_at, get_past_due_cutoff, reduce_assignment
 from kitpoint.services.movements.references import describe_line
 
+SELECT_ASSIGNMENTS = select(Assignment).where(
+    Assignment.id.in_(bindparam("assignment_ids"))
+    | (
+        (Assignment.employee_id == bindparam("employee_id"))
+        & Assignment.item_id.in_(bindparam("item_ids"))
+        & Assignment.is_active
+    )
+)
+
 
 def load_assignments(movement: Movement) -> dict[UUID, Assignment]:
     """Return the assignments that the lines name, and those of their items that are held."""
-    is_named = Assignment.id.in_([line.assignment_id or line.id for line in movement.lines])
-    is_held = (
-        (Assignment.employee_id == movement.employee_id)
-        & Assignment.item_id.in_({line.item_id for line in movement.lines})
-        & Assignment.is_active
-    )
-    assignments = db.session.scalars(select(Assignment).where(is_named | is_held))
+    parameters = {
+        "assignment_ids": [line.assignment_id or line.id for line in movement.lines],
+        "employee_id": movement.employee_id,
+        "item_ids": [line.item_id for line in movement.lines],
+    }
+    assignments = db.session.scalars(SELECT_ASSIGNMENTS, parameters)
     return {assignment.id: assignment for assignment in assignments}
 
 

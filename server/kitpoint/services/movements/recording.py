@@ -2,6 +2,8 @@
 
 from uuid import UUID
 
+from sqlalchemy import bindparam, select
+
 from kitpoint.errors import ConflictError
 from kitpoint.extensions import db
 from kitpoint.models.device import Device
@@ -16,6 +18,8 @@ from kitpoint.services.movements.building import add_evidence, build_movement, h
 from kitpoint.services.movements.references import load_items, resolve_references
 from kitpoint.transactions import commit_transaction
 
+SELECT_MOVEMENT = select(Movement).where(Movement.id == bindparam("movement_id"))
+
 
 def record_movement(caller: Caller, request: MovementCreate) -> tuple[Movement, bool]:
     """Return the stored movement, and whether this request created it.
@@ -25,7 +29,7 @@ def record_movement(caller: Caller, request: MovementCreate) -> tuple[Movement, 
     sender = caller.require_approved_device()
     lock_request_id(request.id)
     employee = lock_employee(request.employee_id)
-    movement = db.session.get(Movement, request.id)
+    movement = db.session.scalar(SELECT_MOVEMENT, {"movement_id": request.id})
     if movement is not None:
         handle_resend(movement, request, employee, sender)
         return movement, False

@@ -6,7 +6,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from kitpoint.errors import ConflictError
 from kitpoint.extensions import db
@@ -23,6 +23,8 @@ from kitpoint.models.movement import (
 from kitpoint.models.operator import Operator
 from kitpoint.models.point import Point
 
+SELECT_ITEMS = select(Item).where(Item.id.in_(bindparam("item_ids")))
+
 
 @dataclass(frozen=True)
 class References:
@@ -36,7 +38,7 @@ class References:
 
 
 def load_items(item_ids: Iterable[UUID]) -> dict[UUID, Item]:
-    items = db.session.scalars(select(Item).where(Item.id.in_(set(item_ids))))
+    items = db.session.scalars(SELECT_ITEMS, {"item_ids": list(item_ids)})
     return {item.id: item for item in items}
 
 
