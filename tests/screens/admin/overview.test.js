@@ -1,4 +1,4 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import {openAdminTile} from '../../support/adminMenu';
 import {press, pressButton} from '../../support/interactions';
 import {buildPage} from '../../support/inventory';
@@ -208,4 +208,17 @@ test('a failed load can be retried', async () => {
   await pressButton('Try again');
 
   expect(await screen.findByLabelText('Overdue: 41')).toBeOnTheScreen();
+});
+
+test('figures that could not be reloaded stay, under a warning', async () => {
+  const {server} = await openOverview();
+  await screen.findByLabelText('Overdue: 41');
+  server.on('GET /overview', () => replyWithError(400, 'internal_error'));
+
+  act(() => server.publishChange('stock'));
+
+  expect(
+    await screen.findByRole('alert', {}, {timeout: 5000}),
+  ).toBeOnTheScreen();
+  expect(screen.getByLabelText('Overdue: 41')).toBeOnTheScreen();
 });

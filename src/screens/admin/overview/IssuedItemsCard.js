@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {Card} from '../../../components';
+import {Card, Text} from '../../../components';
 import {ColumnChart} from '../../../components/charts/ColumnChart';
 import {useFormat} from '../../../formatting';
 import {useIsWide} from '../../../theme';
@@ -16,6 +16,16 @@ export function IssuedItemsCard({days, pointId}) {
     value: qty,
   }));
   const values = columns.map(({label, value}) => `${label} ${value}`);
+
+  if (days.every(({qty}) => qty === 0)) {
+    return (
+      <Card title={title}>
+        <Text color="secondary">
+          {t('assignments.recently_issued.emptyMessage')}
+        </Text>
+      </Card>
+    );
+  }
 
   return (
     <Card

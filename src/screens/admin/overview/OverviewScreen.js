@@ -5,6 +5,7 @@ import {StyleSheet} from 'react-native';
 import {
   Button,
   Column,
+  ErrorBanner,
   Grid,
   QueryView,
   Row,
@@ -52,6 +53,7 @@ export function OverviewScreen() {
       header={isLargeText && pointFilter}
       footer={!isWide && exportButton}
       onRefresh={query.refetch}>
+      {query.data && <ErrorBanner error={query.error} />}
       <QueryView query={query} skeleton={<OverviewSkeleton />}>
         {overview => <OverviewFigures overview={overview} pointId={pointId} />}
       </QueryView>
