@@ -2,12 +2,14 @@ import {openBoundApp} from '../support/app';
 import {expect, test} from '../support/fixtures';
 import {
   createCounter,
+  expectSignatureStored,
   expectSyncState,
   identifyByBadge,
   issueItem,
   listLedgerEntries,
   listMovements,
 } from '../support/handover';
+import {failRequests} from '../support/screenshots';
 import {getStockQty} from '../support/siteData';
 
 /** Lets the first POST /movements commit and then drops its reply. Returns the statuses. */
@@ -31,6 +33,8 @@ test('11. Idempotent resend', async ({page, admin}) => {
   const {point, employee, stockRow} = await createCounter(admin, {stockQty: 4});
   await openBoundApp(page, admin);
   const statuses = await dropFirstReply(page);
+  // A snapshot would report the movement as applied, and make the resend unnecessary.
+  await failRequests(page, '/snapshot');
 
   await identifyByBadge(page, employee.badgeNo);
   const movementId = await issueItem(page, {name: 'Cut gloves', size: 'M'});
@@ -40,4 +44,19 @@ test('11. Idempotent resend', async ({page, admin}) => {
   expect(await listMovements(admin)).toMatchObject([{id: movementId}]);
   expect(await listLedgerEntries(admin, {point, movementId})).toHaveLength(1);
   expect(await getStockQty(admin, stockRow)).toBe(3);
+});
+
+test('a movement whose reply was lost still uploads its signature', async ({
+  page,
+  admin,
+}) => {
+  const {employee} = await createCounter(admin);
+  await openBoundApp(page, admin);
+  await dropFirstReply(page);
+
+  await identifyByBadge(page, employee.badgeNo);
+  const movementId = await issueItem(page, {name: 'Cut gloves', size: 'M'});
+
+  await expectSyncState(page, 'Sent');
+  await expectSignatureStored(admin, movementId);
 });

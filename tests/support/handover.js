@@ -54,7 +54,10 @@ export function renderCounter(data, options) {
 
 export async function press(name, role = 'button') {
   const element = await screen.findByRole(role, {name, disabled: false});
-  await act(async () => fireEvent.press(element));
+  // Like a real press, it does not wait for an async handler to finish.
+  await act(async () => {
+    fireEvent.press(element);
+  });
 }
 
 export function getButton(name) {

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StatusBar, StyleSheet, View} from 'react-native';
+import {ScrollView, StatusBar, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createThemedStyles, spacing, useIsLargeText} from '../../theme';
 import {Text} from '../basics/Text';
@@ -83,7 +83,7 @@ export function CameraFrame({
       {isActive && <StatusBar barStyle="light-content" />}
       {permission === 'granted' &&
         renderCamera({
-          style: StyleSheet.absoluteFill,
+          style: [styles.camera, hasSidePanel && styles.cameraBesidePanel],
           onError: () => setHasFailed(true),
         })}
       <View style={[styles.scrim, sideInsets, {paddingTop: insets.top}]}>
@@ -113,7 +113,14 @@ export function CameraFrame({
                 </Text>
               ) : null}
             </View>
-            {notice ? <Banner icon="alert-outline" message={notice} /> : null}
+            {notice ? (
+              <Banner
+                role="alert"
+                aria-live="assertive"
+                icon="alert-outline"
+                message={notice}
+              />
+            ) : null}
             {children}
           </View>
         </ScrollView>
@@ -124,6 +131,8 @@ export function CameraFrame({
 
 const useStyles = createThemedStyles(theme => ({
   frame: {flex: 1, backgroundColor: theme.colors.camera},
+  camera: {position: 'absolute', width: '100%', height: '100%'},
+  cameraBesidePanel: {width: '50%'},
   scrim: {backgroundColor: theme.colors.cameraScrim},
   header: {marginHorizontal: spacing.lg, marginVertical: spacing.sm},
   body: {flex: 1},

@@ -1,3 +1,4 @@
+import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {joinParts, useFormat} from '../../formatting';
@@ -79,12 +80,14 @@ export function MovementLinesCard({lines, isDense = false, style, children}) {
   return (
     <Card style={style}>
       <View style={isDense ? styles.denseLines : styles.lines}>
-        {lines.map(line => (
-          <LineComponent
-            key={line.id}
-            line={line}
-            outcome={describeOutcome(line, isExchange, t)}
-          />
+        {lines.map((line, index) => (
+          <Fragment key={line.id}>
+            {index > 0 && !isDense && <Divider />}
+            <LineComponent
+              line={line}
+              outcome={describeOutcome(line, isExchange, t)}
+            />
+          </Fragment>
         ))}
       </View>
       {children ? <Divider /> : null}
@@ -94,7 +97,7 @@ export function MovementLinesCard({lines, isDense = false, style, children}) {
 }
 
 const styles = StyleSheet.create({
-  lines: {gap: spacing.md},
+  lines: {gap: spacing.sm},
   denseLines: {gap: 2},
   description: {flex: 1},
   outcome: {marginTop: spacing.xs},

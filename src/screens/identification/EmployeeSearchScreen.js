@@ -97,7 +97,12 @@ export function EmployeeSearchScreen({navigation, route}) {
         }
       />
       {notice && !isScanning && (
-        <Banner icon="alert-outline" message={notice} />
+        <Banner
+          role="alert"
+          aria-live="assertive"
+          icon="alert-outline"
+          message={notice}
+        />
       )}
     </Column>
   );

@@ -25,7 +25,8 @@ const ROOMY_LINE_HEIGHT = 72;
 export function SignatureStep({wizard}) {
   const {t} = useTranslation('movement');
   const dispatch = useDispatch();
-  const {height} = useWindowDimensions();
+  const {height, fontScale} = useWindowDimensions();
+  const scaledHeight = height / fontScale;
   const {draft, equipment} = wizard;
   const {name, badgeNo} = equipment.employee;
   const organisation = useSelector(selectOrganisation);
@@ -36,7 +37,8 @@ export function SignatureStep({wizard}) {
 
   const isLandscape = useIsShortLandscape();
   const isDense =
-    FIXED_CONTENT_HEIGHT + draft.lines.length * ROOMY_LINE_HEIGHT > height;
+    FIXED_CONTENT_HEIGHT + draft.lines.length * ROOMY_LINE_HEIGHT >
+    scaledHeight;
 
   function clearSignature() {
     fieldRef.current.clear();
@@ -82,7 +84,7 @@ export function SignatureStep({wizard}) {
           tabIndex={0}
           style={isLandscape ? styles.landscapeTerms : styles.terms}
           contentContainerStyle={styles.termsContent}>
-          {height >= MIN_HEIGHT_FOR_HEADING && (
+          {scaledHeight >= MIN_HEIGHT_FOR_HEADING && (
             <Text variant="title" role="heading">
               {t('signature.heading', {name: getFirstName(name)})}
             </Text>
