@@ -1,11 +1,8 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {useMemo} from 'react';
 import {useSelector} from 'react-redux';
-import {ErrorBoundary} from '../screens/startup/ErrorBoundary';
-import {
-  StartupFailedScreen,
-  StartupScreen,
-} from '../screens/startup/StartupScreens';
+import {ErrorBoundary} from './ErrorBoundary';
+import {StartupFailedScreen, StartupScreen} from './StartupScreens';
 import {selectStartupStatus} from '../store/startupSlice';
 import {createNavigationTheme, useAppTheme} from '../theme';
 import {RootNavigator} from './RootNavigator';

@@ -12,11 +12,7 @@ import {adminInventoryRoutes} from './routes/adminInventory';
 import {adminPeopleRoutes} from './routes/adminPeople';
 import {adminReportsRoutes} from './routes/adminReports';
 import {handoverRoutes} from './routes/handover';
-import {
-  historyRoutes,
-  operatorTabRoutes,
-  settingsRoutes,
-} from './routes/history';
+import {historyRoutes, operatorTabRoutes, settingsRoutes} from './routes/tabs';
 import {TabNavigator} from './TabNavigator';
 
 const Stack = createNativeStackNavigator();

@@ -5,7 +5,7 @@ import {HomeScreen} from '../screens/tabs/home/HomeScreen';
 import {selectIsAdmin} from '../store/sessionSlice';
 import {useIsWide} from '../theme';
 import {adminTabRoutes} from './routes/admin';
-import {operatorTabRoutes} from './routes/history';
+import {operatorTabRoutes} from './routes/tabs';
 import {TAB_ICONS, TabBar} from './TabBar';
 
 const Tab = createBottomTabNavigator();

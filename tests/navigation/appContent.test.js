@@ -1,6 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
 import {createTestPlatform} from '../../dev/testing/createTestPlatform';
-import {ErrorBoundary} from '../../src/screens/startup/ErrorBoundary';
+import {ErrorBoundary} from '../../src/navigation/ErrorBoundary';
 import {Text} from '../../src/components';
 import {pressButton} from '../support/interactions';
 import {renderApp, renderScreen} from '../support/renderApp';

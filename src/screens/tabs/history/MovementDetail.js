@@ -12,15 +12,15 @@ import {
   Screen,
   StateView,
   SyncBadge,
-} from '../../components';
-import {MovementEvidence} from '../../components/cards/MovementEvidence';
-import {MovementLinesCard} from '../../components/cards/MovementLinesCard';
-import {getErrorMessage, joinParts, useFormat} from '../../formatting';
+} from '../../../components';
+import {MovementEvidence} from '../../../components/cards/MovementEvidence';
+import {MovementLinesCard} from '../../../components/cards/MovementLinesCard';
+import {getErrorMessage, joinParts, useFormat} from '../../../formatting';
 import {
   useLocalMovement,
   useMovementMediaUri,
   useRetryMovement,
-} from '../../queries/history';
+} from '../../../queries/history';
 
 function StatusBanners({movement}) {
   const {t} = useTranslation('history');

@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {CardList, IconBadge, ListRow, SectionHeader} from '../../components';
-import {formatDeviceCode, joinParts} from '../../formatting';
-import {selectDevice} from '../../store/deviceSlice';
-import {selectServerUrl} from '../../store/sessionSlice';
+import {CardList, IconBadge, ListRow, SectionHeader} from '../../../components';
+import {formatDeviceCode, joinParts} from '../../../formatting';
+import {selectDevice} from '../../../store/deviceSlice';
+import {selectServerUrl} from '../../../store/sessionSlice';
 import {SyncRow} from './SyncRow';
 import {UnbindRow} from './UnbindRow';
 

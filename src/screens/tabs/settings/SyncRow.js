@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {IconBadge, IconButton, InlineError, ListRow} from '../../components';
-import {getErrorMessage, useFormat} from '../../formatting';
-import {useSyncNow} from '../../queries/sync';
-import {selectSyncStatus} from '../../store/syncSlice';
+import {IconBadge, IconButton, InlineError, ListRow} from '../../../components';
+import {getErrorMessage, useFormat} from '../../../formatting';
+import {useSyncNow} from '../../../queries/sync';
+import {selectSyncStatus} from '../../../store/syncSlice';
 
 function describeSyncStatus(
   {isOnline, pendingCount, failedCount, errorCode},

@@ -1,6 +1,6 @@
 import {fireEventAsync, screen, waitFor} from '@testing-library/react-native';
 import {createTestPlatform} from '../../../dev/testing/createTestPlatform';
-import {SettingsScreen} from '../../../src/screens/settings/SettingsScreen';
+import {SettingsScreen} from '../../../src/screens/tabs/settings/SettingsScreen';
 import {selectThemePreference} from '../../../src/store/preferencesSlice';
 import {selectIsSignedIn} from '../../../src/store/sessionSlice';
 import {buildOperator} from '../../support/builders';

@@ -1,8 +1,8 @@
-import {HistoryScreen} from '../../screens/history/HistoryScreen';
-import {MovementDetailScreen} from '../../screens/history/MovementDetail';
-import {PasskeysScreen} from '../../screens/settings/PasskeysScreen';
-import {SettingsScreen} from '../../screens/settings/SettingsScreen';
-import {StockScreen} from '../../screens/stock/StockScreen';
+import {HistoryScreen} from '../../screens/tabs/history/HistoryScreen';
+import {MovementDetailScreen} from '../../screens/tabs/history/MovementDetail';
+import {PasskeysScreen} from '../../screens/tabs/settings/PasskeysScreen';
+import {SettingsScreen} from '../../screens/tabs/settings/SettingsScreen';
+import {StockScreen} from '../../screens/tabs/stock/StockScreen';
 
 export const operatorTabRoutes = [
   {name: 'History', component: HistoryScreen},

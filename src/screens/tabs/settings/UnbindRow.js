@@ -1,9 +1,12 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {ConfirmSheet, IconBadge, ListRow} from '../../components';
-import {useCancelUnbindRequest, useRequestUnbind} from '../../queries/binding';
-import {selectSyncStatus} from '../../store/syncSlice';
+import {ConfirmSheet, IconBadge, ListRow} from '../../../components';
+import {
+  useCancelUnbindRequest,
+  useRequestUnbind,
+} from '../../../queries/binding';
+import {selectSyncStatus} from '../../../store/syncSlice';
 
 export function UnbindRow({device}) {
   const {t} = useTranslation('settings');

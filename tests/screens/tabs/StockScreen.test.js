@@ -6,7 +6,7 @@ import {
 } from '@testing-library/react-native';
 import {RefreshControl} from 'react-native';
 import {createTestPlatform} from '../../../dev/testing/createTestPlatform';
-import {StockScreen} from '../../../src/screens/stock/StockScreen';
+import {StockScreen} from '../../../src/screens/tabs/stock/StockScreen';
 import {buildItem, buildStock} from '../../support/builders';
 import {renderScreen} from '../../support/renderApp';
 import {startTerminal} from '../../support/startTerminal';

@@ -1,7 +1,7 @@
 import {Component} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Screen, StateView} from '../../components';
-import {useServices} from '../../context/ServicesContext';
+import {Screen, StateView} from '../components';
+import {useServices} from '../context/ServicesContext';
 
 function RecoveryScreen({onRestart}) {
   const {t} = useTranslation();

@@ -8,14 +8,14 @@ import {
   ListRow,
   SectionHeader,
   SelectSheet,
-} from '../../components';
-import {useSetLanguage, useSetTheme} from '../../queries/preferences';
-import {useUpdateProfile} from '../../queries/profile';
+} from '../../../components';
+import {useSetLanguage, useSetTheme} from '../../../queries/preferences';
+import {useUpdateProfile} from '../../../queries/profile';
 import {
   selectLanguagePreference,
   selectThemePreference,
-} from '../../store/preferencesSlice';
-import {LANGUAGES} from '../../translations';
+} from '../../../store/preferencesSlice';
+import {LANGUAGES} from '../../../translations';
 
 const THEMES = ['system', 'light', 'dark'];
 

@@ -1,6 +1,6 @@
 import {fireEventAsync, screen, waitFor} from '@testing-library/react-native';
 import {createTestPlatform} from '../../../dev/testing/createTestPlatform';
-import {PasskeysScreen} from '../../../src/screens/settings/PasskeysScreen';
+import {PasskeysScreen} from '../../../src/screens/tabs/settings/PasskeysScreen';
 import {renderScreen} from '../../support/renderApp';
 import {startServices} from '../../support/startServices';
 

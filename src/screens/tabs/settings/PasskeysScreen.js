@@ -9,14 +9,14 @@ import {
   ListRow,
   ListScreen,
   useToast,
-} from '../../components';
-import {usePlatform} from '../../context/ServicesContext';
-import {getErrorMessage, useFormat} from '../../formatting';
+} from '../../../components';
+import {usePlatform} from '../../../context/ServicesContext';
+import {getErrorMessage, useFormat} from '../../../formatting';
 import {
   useAddPasskey,
   usePasskeys,
   useRemovePasskey,
-} from '../../queries/passkeys';
+} from '../../../queries/passkeys';
 
 function AddPasskeyAction() {
   const {t} = useTranslation('settings');

@@ -9,10 +9,10 @@ import {
   ListRow,
   SectionHeader,
   SwitchRow,
-} from '../../components';
-import {joinParts} from '../../formatting';
-import {useUpdateProfile} from '../../queries/profile';
-import {selectIsAdmin, selectOperator} from '../../store/sessionSlice';
+} from '../../../components';
+import {joinParts} from '../../../formatting';
+import {useUpdateProfile} from '../../../queries/profile';
+import {selectIsAdmin, selectOperator} from '../../../store/sessionSlice';
 
 export function AccountSection() {
   const {t} = useTranslation('settings');

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {AppMark, Column, Screen, Spinner, StateView} from '../../components';
-import {useServices} from '../../context/ServicesContext';
+import {AppMark, Column, Screen, Spinner, StateView} from '../components';
+import {useServices} from '../context/ServicesContext';
 
 export function StartupScreen() {
   return (

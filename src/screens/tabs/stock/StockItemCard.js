@@ -7,9 +7,9 @@ import {
   Row,
   StatusPill,
   Text,
-} from '../../components';
-import {joinParts, useFormat} from '../../formatting';
-import {createThemedStyles, radius, spacing, useAppTheme} from '../../theme';
+} from '../../../components';
+import {joinParts, useFormat} from '../../../formatting';
+import {createThemedStyles, radius, spacing, useAppTheme} from '../../../theme';
 
 function getShortage({qty, isLow}, t) {
   if (!isLow) {

@@ -1,9 +1,9 @@
 import {act, screen} from '@testing-library/react-native';
-import {createTestPlatform} from '../../dev/testing/createTestPlatform';
-import {buildItem, buildOrganisation, buildStock} from '../support/builders';
-import {renderApp, TABLET} from '../support/renderApp';
-import {replyWithError} from '../support/replies';
-import {startTerminal} from '../support/startTerminal';
+import {createTestPlatform} from '../../../dev/testing/createTestPlatform';
+import {buildItem, buildOrganisation, buildStock} from '../../support/builders';
+import {renderApp, TABLET} from '../../support/renderApp';
+import {replyWithError} from '../../support/replies';
+import {startTerminal} from '../../support/startTerminal';
 
 async function renderTerminal() {
   return renderApp({

@@ -8,14 +8,17 @@ import {
   ListScreen,
   TwoPane,
   useDetailSelection,
-} from '../../components';
-import {MovementRow} from '../../components/cards/MovementRow';
-import {createDefaultPeriod, resolvePeriod} from '../../domain/historyPeriod';
-import {useFormat} from '../../formatting';
-import {useHistory} from '../../queries/history';
-import {useSyncOnRefetch} from '../../queries/useSyncOnRefetch';
-import {useToday} from '../../queries/today';
-import {selectSyncStatus} from '../../store/syncSlice';
+} from '../../../components';
+import {MovementRow} from '../../../components/cards/MovementRow';
+import {
+  createDefaultPeriod,
+  resolvePeriod,
+} from '../../../domain/historyPeriod';
+import {useFormat} from '../../../formatting';
+import {useHistory} from '../../../queries/history';
+import {useSyncOnRefetch} from '../../../queries/useSyncOnRefetch';
+import {useToday} from '../../../queries/today';
+import {selectSyncStatus} from '../../../store/syncSlice';
 import {MovementDetail} from './MovementDetail';
 
 const MOVEMENT_TYPES = ['issue', 'return', 'exchange'];

@@ -1,10 +1,13 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ChipGroup, ListScreen, useSearch} from '../../components';
-import {filterStockSummaries, summarizeStock} from '../../domain/stockSummary';
-import {usePointStock} from '../../queries/roster';
-import {useSyncOnRefetch} from '../../queries/useSyncOnRefetch';
-import {SnapshotAgeBanner} from '../identification/SnapshotAgeBanner';
+import {ChipGroup, ListScreen, useSearch} from '../../../components';
+import {
+  filterStockSummaries,
+  summarizeStock,
+} from '../../../domain/stockSummary';
+import {usePointStock} from '../../../queries/roster';
+import {useSyncOnRefetch} from '../../../queries/useSyncOnRefetch';
+import {SnapshotAgeBanner} from '../../identification/SnapshotAgeBanner';
 import {StockItemCard} from './StockItemCard';
 
 export function StockScreen() {
