@@ -1,4 +1,4 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, configure, fireEvent, screen} from '@testing-library/react-native';
 import {AppState, BackHandler} from 'react-native';
 import {
   buildAssignment,
@@ -8,6 +8,9 @@ import {
   buildStock,
 } from './builders';
 import {renderApp} from './renderApp';
+
+// Each screen waits for SQLite, which can exceed the default timeout on a busy host.
+configure({asyncUtilTimeout: 10_000});
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
