@@ -50,14 +50,14 @@ export function createApi({
   }
 
   async function sendAuthenticated(sendWithHeaders) {
-    const accessToken = credentials.getSession()?.accessToken;
+    const session = credentials.getSession();
     try {
       return await sendWithHeaders(getAuthHeaders());
     } catch (error) {
       if (error.status !== 401) {
         throw error;
       }
-      await refreshAccessToken(accessToken);
+      await refreshAccessToken(session);
       return sendWithHeaders(getAuthHeaders());
     }
   }

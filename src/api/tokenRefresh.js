@@ -46,9 +46,14 @@ export function createTokenRefresh({
     });
   }
 
-  return async function refreshAccessToken(expiredAccessToken) {
+  /** `failedSession` is the session as it was when the request that got 401 was sent. */
+  return async function refreshAccessToken(failedSession) {
     const session = credentials.getSession();
-    if (session?.accessToken !== expiredAccessToken) {
+    // A resend must not act as another operator, or reach another server.
+    if (session?.refreshToken !== failedSession.refreshToken) {
+      throw createSessionExpiredError();
+    }
+    if (session.accessToken !== failedSession.accessToken) {
       return;
     }
     pendingRefresh ??= requestAccessToken(session.refreshToken).finally(() => {

@@ -1,4 +1,5 @@
 import {runStorageOperation} from '../domain/AppError';
+import {compactIfDue} from './compaction';
 import {MIGRATIONS} from './migrations';
 
 const DATABASE_NAME = 'kitpoint.db';
@@ -101,7 +102,6 @@ export function createDatabase(platform) {
       }),
     read,
     write: operation => read(sql => runTransaction(sql, operation)),
-    // secure_delete zeroes a deleted row, but not the copies that page splits left in unused space.
-    compact: () => read(sql => sql.execute('VACUUM')),
+    compactIfDue: () => read(compactIfDue),
   };
 }

@@ -15,7 +15,9 @@ export async function anonymiseMovements(sql, employeeIds) {
     `UPDATE movements SET
        is_employee_deleted = 1,
        labels = json_set(labels, '$.employeeName', NULL, '$.employeeBadgeNo', NULL),
-       body = json_set(body, '$.lat', NULL, '$.lng', NULL, '$.accuracyM', NULL, '$.faceScore', NULL)
+       body = json_set(
+         body, '$.lat', NULL, '$.lng', NULL, '$.accuracyM', NULL, '$.faceScore', NULL, '$.matchToken', NULL
+       )
      WHERE employee_id ${IN_JSON_ARRAY} AND is_employee_deleted = 0`,
     params,
   );

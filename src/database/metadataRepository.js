@@ -6,6 +6,7 @@ const DEFAULT_METADATA = {
   cursor: null,
   snapshotAt: null,
   clockOffsetMs: 0,
+  isCompactionDue: false,
 };
 
 export async function getMetadata(sql) {

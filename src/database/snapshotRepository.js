@@ -62,6 +62,12 @@ async function deleteRecords(sql, table, ids, column = 'id') {
   return rowsAffected;
 }
 
+/** Returns the number of employees that it deleted. */
+export async function deleteEmployees(sql, employeeIds) {
+  await deleteRecords(sql, 'assignments', employeeIds, 'employee_id');
+  return deleteRecords(sql, 'employees', employeeIds);
+}
+
 /** Writes a page's rows and applies its tombstones. Returns the number of employees that it deleted. */
 export async function writeSnapshotPage(sql, page) {
   for (const table of Object.keys(TABLES)) {
@@ -70,8 +76,7 @@ export async function writeSnapshotPage(sql, page) {
   const {employeeIds, assignmentIds, requirementIds} = page.deleted;
   await deleteRecords(sql, 'requirements', requirementIds);
   await deleteRecords(sql, 'assignments', assignmentIds);
-  await deleteRecords(sql, 'assignments', employeeIds, 'employee_id');
-  return deleteRecords(sql, 'employees', employeeIds);
+  return deleteEmployees(sql, employeeIds);
 }
 
 export async function deleteSnapshot(sql) {

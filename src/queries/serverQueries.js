@@ -38,11 +38,9 @@ export function usePages({fetchPage, ...options}) {
 
   return {
     items,
-    firstPage: pages?.[0],
     isPending: query.isPending,
     error: query.error,
     refetch: query.refetch,
-    isRefetching: query.isRefetching,
     hasNextPage: query.hasNextPage,
     isFetchingNextPage: query.isFetchingNextPage,
     loadMore,

@@ -1,4 +1,5 @@
 import {createUnexpectedResponseError} from '../api/ApiError';
+import {requestCompaction} from '../database/compaction';
 import {
   deleteMetadata,
   getMetadata,
@@ -38,11 +39,12 @@ export function createBinding({
         return false;
       }
       await deleteSnapshot(sql);
+      await requestCompaction(sql);
       return true;
     });
     if (hasDeletedSnapshot) {
       await drafts.discard();
-      await storage.compact();
+      await storage.compactIfDue();
     }
   }
 

@@ -1,4 +1,4 @@
-import {selectDeviceStatus} from '../store/deviceSlice';
+import {selectDeviceStatus, selectHasSnapshot} from '../store/deviceSlice';
 import {syncStatusChanged} from '../store/syncSlice';
 import {sendQueuedMovements} from '../sync/outbox';
 import {createRetryingTask} from '../sync/retryingTask';
@@ -16,17 +16,17 @@ export function createSyncTasks({
   canConnect,
 }) {
   const isApproved = () => selectDeviceStatus(store.getState()) === 'approved';
-  const canSync = () => canConnect() && isApproved();
-  const dependencies = {api, storage, files, canSync};
+  const canFetch = () => canConnect() && isApproved();
+  // Until a snapshot names the server, the stored serverId may be that of an earlier one at this address.
+  const canSend = () => canFetch() && selectHasSnapshot(store.getState());
+  const dependencies = {api, storage, files};
 
   function publishStatus() {
-    const statuses = [movements, uploads, snapshot].map(task =>
-      task.getStatus(),
-    );
-    const error = statuses.find(status => status.error)?.error;
+    const error = [movements, uploads, snapshot]
+      .map(task => task.getStatus().error)
+      .find(Boolean);
     store.dispatch(
       syncStatusChanged({
-        isSyncing: statuses.some(status => status.isRunning),
         errorCode: error ? (error.code ?? 'unexpected_response') : null,
       }),
     );
@@ -36,11 +36,14 @@ export function createSyncTasks({
     return createRetryingTask({canRun, operation, onChange: publishStatus});
   }
 
-  const uploads = createTask(canSync, () => sendPendingUploads(dependencies));
+  const uploads = createTask(canSend, () =>
+    sendPendingUploads({...dependencies, canSend}),
+  );
 
-  const movements = createTask(canSync, () =>
+  const movements = createTask(canSend, () =>
     sendQueuedMovements({
       ...dependencies,
+      canSend,
       onAnswered() {
         uploads.run();
         snapshot.runUnlessBackingOff();
@@ -50,6 +53,7 @@ export function createSyncTasks({
 
   const fetchSnapshot = createSnapshotFetcher({
     ...dependencies,
+    canFetch,
     // A full fetch supplies the serverId of earlier movements, and requeues any that the server lost.
     onFullFetch: movements.run,
   });
@@ -63,6 +67,7 @@ export function createSyncTasks({
       await binding.refreshDevice();
       await binding.refreshOrganisation();
     }
+    await storage.compactIfDue();
   });
 
   const operator = createTask(canConnect, session.refreshOperator);

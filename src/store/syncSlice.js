@@ -4,7 +4,6 @@ const syncSlice = createSlice({
   name: 'sync',
   initialState: {
     isOnline: true,
-    isSyncing: false,
     pendingCount: 0,
     failedCount: 0,
     snapshotAt: null,

@@ -28,8 +28,8 @@ async function postMovement(api, body) {
  * as failed and the rest follow. Any other error is thrown with the movement still queued,
  * because a later movement may depend on it.
  */
-export async function sendQueuedMovements({api, storage, canSync, onAnswered}) {
-  while (canSync()) {
+export async function sendQueuedMovements({api, storage, canSend, onAnswered}) {
+  while (canSend()) {
     const body = await storage.read(getNextUnansweredMovement);
     if (!body) {
       return;

@@ -1,4 +1,5 @@
 import {createUnexpectedResponseError} from '../api/ApiError';
+import {hasActiveDraft} from '../database/draftRepository';
 import {getMetadata} from '../database/metadataRepository';
 import {getOutboxCounts} from '../database/outboxRepository';
 import {measureClockOffset} from '../domain/clock';
@@ -15,7 +16,7 @@ export function createSnapshotFetcher({
   api,
   storage,
   files,
-  canSync,
+  canFetch,
   onFullFetch,
 }) {
   // The pages outlive a failed request, so a large first fetch resumes on a poor connection.
@@ -47,9 +48,6 @@ export function createSnapshotFetcher({
     if (!result) {
       return;
     }
-    if (result.hasErasedData) {
-      await storage.compact();
-    }
     await deleteMedia(files, result.deletedDraftIds);
     await deleteUnusedMedia({storage, files});
     if (result.isFullFetch) {
@@ -63,15 +61,20 @@ export function createSnapshotFetcher({
     if (pass?.key !== key) {
       pass = {key, cursor: metadata.cursor, pages: []};
     }
-    while (canSync()) {
+    while (canFetch()) {
       const {page, clockOffsetMs} = await fetchPage(pass.cursor);
       const pages = page.reset ? [page] : [...pass.pages, page];
-      if (!page.hasMore) {
-        pass = null;
-        await commitPass({key, pages}, clockOffsetMs);
+      if (page.hasMore) {
+        pass = {key, cursor: page.cursor, pages};
+        continue;
+      }
+      // Writing several pages would hold up Confirm. The next run requests only the last page again.
+      if (pages.length > 1 && (await storage.read(hasActiveDraft))) {
         return;
       }
-      pass = {key, cursor: page.cursor, pages};
+      pass = null;
+      await commitPass({key, pages}, clockOffsetMs);
+      return;
     }
   };
 }

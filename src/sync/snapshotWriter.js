@@ -1,3 +1,4 @@
+import {requestCompaction} from '../database/compaction';
 import {deleteDraft, getDraft} from '../database/draftRepository';
 import {anonymiseMovements} from '../database/erasureRepository';
 import {updateMetadata} from '../database/metadataRepository';
@@ -7,6 +8,7 @@ import {
   saveRejection,
 } from '../database/outboxRepository';
 import {
+  deleteEmployees,
   deleteSnapshot,
   writeSnapshotPage,
 } from '../database/snapshotRepository';
@@ -47,7 +49,10 @@ export async function writeSnapshot(sql, pages, {clockOffsetMs}) {
   const {serverId, cursor, device, point, organisation} =
     pages[pages.length - 1];
   const isFullFetch = pages[0].reset;
+  const deletedEmployeeIds = pages.flatMap(page => page.deleted.employeeIds);
+  let erasedRowCount = 0;
   if (isFullFetch) {
+    erasedRowCount += await deleteEmployees(sql, deletedEmployeeIds);
     await deleteSnapshot(sql);
   }
   await updateMetadata(sql, {
@@ -56,11 +61,12 @@ export async function writeSnapshot(sql, pages, {clockOffsetMs}) {
     device,
     point,
     organisation,
-    clockOffsetMs,
     snapshotAt: Date.now(),
   });
+  if (clockOffsetMs !== null) {
+    await updateMetadata(sql, {clockOffsetMs});
+  }
 
-  let erasedRowCount = 0;
   for (const page of pages) {
     erasedRowCount += await writeSnapshotPage(sql, page);
   }
@@ -72,11 +78,12 @@ export async function writeSnapshot(sql, pages, {clockOffsetMs}) {
     await requeueLostMovements(sql, device.id, storedIds);
   }
 
-  const deletedEmployeeIds = pages.flatMap(page => page.deleted.employeeIds);
   erasedRowCount += await anonymiseMovements(sql, deletedEmployeeIds);
+  if (erasedRowCount > 0) {
+    await requestCompaction(sql);
+  }
   return {
     isFullFetch,
-    hasErasedData: erasedRowCount > 0,
     deletedDraftIds: await deleteDraftOfEmployees(sql, deletedEmployeeIds),
   };
 }

@@ -50,11 +50,11 @@ async function sendUpload(dependencies, upload) {
 
 /** Uploads the files of stored movements. A failed file is skipped, and its error is thrown at the end. */
 export async function sendPendingUploads(dependencies) {
-  const {storage, canSync} = dependencies;
+  const {storage, canSend} = dependencies;
   const failedIds = [];
   let lastError = null;
   let consecutiveFailureCount = 0;
-  while (canSync() && consecutiveFailureCount < MAX_CONSECUTIVE_FAILURES) {
+  while (canSend() && consecutiveFailureCount < MAX_CONSECUTIVE_FAILURES) {
     const upload = await storage.read(sql => getNextUpload(sql, failedIds));
     if (!upload) {
       break;

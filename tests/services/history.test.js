@@ -85,6 +85,20 @@ describe('on a device whose clock is a day ahead', () => {
     expect(await listIdsOn('2027-02-28')).toEqual([movementId]);
   });
 
+  test('a reply that waited in the background does not change the offset', async () => {
+    terminal.server.on('GET /snapshot', ({next}) => {
+      const page = next();
+      jest.setSystemTime(Date.now() + DAY_MS / 2);
+      return page;
+    });
+    await terminal.services.sync.syncNow();
+
+    const [movementId] = await terminal.queueIssuesOffline(1);
+
+    const {clockOffsetMs} = await terminal.getMovement(movementId);
+    expect(clockOffsetMs).toBe(-DAY_MS);
+  });
+
   test('a movement keeps the offset from before it was confirmed', async () => {
     await terminal.queueIssuesOffline(1);
     await terminal.restart();

@@ -48,6 +48,22 @@ test('concurrent requests with an expired token share one refresh', async () => 
   expect(terminal.countRequests(POST_REFRESH)).toBe(1);
 });
 
+test("a request that gets 401 is not resent in the next operator's session", async () => {
+  const {server, services} = terminal;
+  const restoreRoute = server.on('PATCH /me', async () => {
+    restoreRoute();
+    await services.session.signOut();
+    server.data.operator = buildOperator({name: 'Rui Lopes'});
+    server.expireAccessToken();
+    await signIn(terminal);
+    return replyWithError(401, 'session_ended');
+  });
+
+  const request = services.api.patch('/me', {body: {language: 'es'}});
+
+  await expect(request).rejects.toMatchObject({code: 'session_expired'});
+});
+
 test('a change of role reaches the app on the next sync', async () => {
   terminal.server.data.operator.role = 'admin';
 
@@ -215,6 +231,16 @@ describe("changing the server's address", () => {
 
     expect(terminal.getStoredIds()).toEqual(movementIds);
   });
+});
+
+test("another server at the same address does not receive the first one's movements", async () => {
+  await terminal.queueIssuesOffline(1);
+  Object.assign(terminal.server.data, {serverId: 'server-2', device: null});
+  await terminal.reconnect();
+
+  await bindDevice(terminal);
+
+  expect(terminal.getStoredIds()).toEqual([]);
 });
 
 test('tokens that outlive a reinstall are not used with another server', async () => {

@@ -1,4 +1,4 @@
-import {buildEmployee} from '../support/builders';
+import {buildEmployee, buildIssueInput} from '../support/builders';
 import {failConnection} from '../support/replies';
 import {startTerminal} from '../support/startTerminal';
 
@@ -44,6 +44,18 @@ test('the name in the roster, History and the draft leaves the database file', a
   await deleteOnServer([employee]);
 
   expect(readDatabaseFile()).not.toContain('marta silva');
+});
+
+test('History keeps no match token, which holds the face score', async () => {
+  const movementId = await terminal.services.movements.confirm({
+    ...buildIssueInput(terminal.employee, terminal.item),
+    identMethod: 'face',
+    matchToken: 'signed-match',
+  });
+
+  await deleteOnServer([terminal.employee]);
+
+  expect((await terminal.getMovement(movementId)).matchToken).toBeNull();
 });
 
 test('no erased name remains in the file after index pages have split', async () => {
