@@ -2,7 +2,7 @@ import io
 from functools import partial
 
 import pytest
-from PIL import Image
+from PIL import ExifTags, Image
 
 from kitpoint.services.faces.encoder import encode_largest_face
 from kitpoint.services.faces.images import read_photo
@@ -126,6 +126,17 @@ def test_truncated_image_is_refused_after_the_models_have_loaded(device_client):
     post_match(device_client, PROBE)
 
     assert post_match(device_client, PROBE[: len(PROBE) // 2]).json["code"] == "invalid_image"
+
+
+def test_image_with_damaged_exif_data_is_refused(device_client):
+    exif = Image.Exif()
+    exif.update({ExifTags.Base.Orientation: 6, ExifTags.Base.XResolution: 72.0})
+    resolution_tag, make_tag = b"\x01\x1a", b"\x01\x0f"
+    numeric_make = exif.tobytes().replace(resolution_tag, make_tag)
+
+    response = post_match(device_client, encode_jpeg(open_probe(), exif=numeric_make))
+
+    assert response.json["code"] == "invalid_image"
 
 
 def test_image_of_more_than_50_megapixels_is_refused(device_client):

@@ -134,6 +134,12 @@ def test_unreadable_file_is_refused(admin_client, content):
         (lambda: "badge,name\n" + "7,Ana\n" * 100_001, "too_many_rows"),
         (lambda: "badge,name" + "\n" * 2_000_000, "too_many_rows"),
         (
+            lambda: build_archive(
+                "xl/worksheets/sheet1.xml", "<row><c><v>7</v></c></row>" * 110_000
+            ),
+            "too_many_rows",
+        ),
+        (
             lambda: build_archive("xl/sharedStrings.xml", bytes(101 * 1024 * 1024)),
             "workbook_too_large",
         ),

@@ -54,7 +54,9 @@ def load_face_models() -> ModuleType:
 def decode_photo(image: Image.Image) -> Image.Image:
     """Decode an opened image to upright RGB, at reduced size where JPEG allows it."""
     image.draft("RGB", (DECODE_SHORT_SIDE, DECODE_SHORT_SIDE))
-    return ImageOps.exif_transpose(image).convert("RGB")
+    image.load()
+    ImageOps.exif_transpose(image, in_place=True)
+    return image if image.mode == "RGB" else image.convert("RGB")
 
 
 def encode_largest_face(photo: Image.Image) -> DetectedFace | None:
@@ -79,7 +81,7 @@ def encode_largest_face(photo: Image.Image) -> DetectedFace | None:
 def _detect_faces(photo: Image.Image) -> list[Box]:
     scale = min(DETECTION_SHORT_SIDE / min(photo.size), DETECTION_MAX_LONG_SIDE / max(photo.size))
     size = (max(round(photo.width * scale), 1), max(round(photo.height * scale), 1))
-    pixels = np.array(photo.resize(size, Image.Resampling.BILINEAR))
+    pixels = np.array(photo.resize(size, Image.Resampling.BILINEAR, reducing_gap=1))
     with _model_lock:
         locations = load_face_models().face_locations(pixels, number_of_times_to_upsample=0)
     return [

@@ -18,8 +18,8 @@ def read_photo(data: bytes) -> Image.Image:
     image = open_image(data)
     try:
         return decode_photo(image)
-    # Damaged EXIF data raises the last two.
-    except (*IMAGE_DECODING_ERRORS, TypeError, struct.error):
+    # Damaged EXIF data raises the last three.
+    except (*IMAGE_DECODING_ERRORS, AttributeError, TypeError, struct.error):
         raise InvalidImageError from None
 
 

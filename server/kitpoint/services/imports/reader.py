@@ -21,11 +21,10 @@ from kitpoint.services.imports.problems import (
     build_limit_error,
     build_unreadable_file_error,
 )
-from kitpoint.services.imports.sheets import MAX_ROW_COUNT, Sheet, SheetRow
+from kitpoint.services.imports.sheets import HEADER_SEARCH_ROW_COUNT, MAX_ROW_COUNT, Sheet, SheetRow
 from kitpoint.services.imports.xlsx_reader import ZIP_SIGNATURE, read_xlsx_sheets
 
 MAX_FILE_BYTES = 20 * 1024 * 1024
-HEADER_SEARCH_ROW_COUNT = 30
 MAX_QUOTED_VALUE_LENGTH = 60
 
 # The container of .xls files and of password-protected workbooks.

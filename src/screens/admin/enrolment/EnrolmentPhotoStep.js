@@ -4,11 +4,21 @@ import {CameraCapture} from '../../../components/camera/CameraCapture';
 import {ENROLMENT_PHOTO_COUNT} from '../../../domain/faceEnrolment';
 import {getErrorMessage} from '../../../formatting';
 
+function getHint({photoNumber, canResend, isSending}, t) {
+  if (isSending) {
+    return t('enrolment.sending');
+  }
+  if (canResend) {
+    return t('enrolment.notSent');
+  }
+  return photoNumber === 1
+    ? t('enrolment.firstHint')
+    : t('enrolment.secondHint');
+}
+
 export function EnrolmentPhotoStep({enrolment, onClose}) {
   const {t} = useTranslation('adminEmployees');
   const {photoNumber, canResend, isSending, error} = enrolment;
-  const hint =
-    photoNumber === 1 ? t('enrolment.firstHint') : t('enrolment.secondHint');
   return (
     <CameraCapture
       facing="front"
@@ -19,8 +29,8 @@ export function EnrolmentPhotoStep({enrolment, onClose}) {
         number: photoNumber,
         total: ENROLMENT_PHOTO_COUNT,
       })}
-      hint={isSending ? t('enrolment.sending') : hint}
-      hintDetail={t('enrolment.hintDetail')}
+      hint={getHint(enrolment, t)}
+      hintDetail={!canResend && t('enrolment.hintDetail')}
       notice={error && getErrorMessage(error, t)}
       isBusy={isSending}
       hasShutter={!canResend}
