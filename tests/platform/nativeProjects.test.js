@@ -47,6 +47,12 @@ test.each(fontFiles)('%s is bundled and registered on iOS', fontFile => {
   expect(infoPlist).toContain(`<string>${fontFile}</string>`);
 });
 
+test('the scene delegate that Info.plist names is compiled', () => {
+  const [className] = findAll(infoPlist, /\$\(PRODUCT_MODULE_NAME\)\.(\w+)/g);
+
+  expect(xcodeProject).toContain(`${className}.swift in Sources`);
+});
+
 test('the iOS version is the version in package.json', () => {
   expect(new Set(findAll(xcodeProject, /MARKETING_VERSION = (.+);/g))).toEqual(
     new Set([packageJson.version]),
