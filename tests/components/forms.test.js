@@ -1,5 +1,6 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {screen} from '@testing-library/react-native';
+import {Modal} from 'react-native';
 import {number, object, string} from 'yup';
 import {
   Button,
@@ -217,9 +218,11 @@ describe('leaving a form', () => {
   });
 });
 
-describe('sheets', () => {
-  test('a form sheet asks before it discards changes', async () => {
-    const onClose = jest.fn();
+describe('closing a form sheet with changes', () => {
+  let onClose;
+
+  beforeEach(async () => {
+    onClose = jest.fn();
     await renderScreen(
       <FormSheet
         visible
@@ -229,14 +232,33 @@ describe('sheets', () => {
         <TextField name="name" label="Name" />
       </FormSheet>,
     );
-
     await enterText('Name', 'Gloves');
     await pressButton('Close');
+  });
 
+  test('asks before it discards them', () => {
     expect(screen.getByText('Discard your changes?')).toBeVisible();
     expect(onClose).not.toHaveBeenCalled();
   });
 
+  test('opens no second Modal, which iOS cannot dismiss together with the first', () => {
+    expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
+  });
+
+  test('keeps the text on Keep editing', async () => {
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Gloves');
+  });
+
+  test('closes the sheet on Discard', async () => {
+    await pressButton('Discard');
+
+    expect(onClose).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('sheets', () => {
   test('a reason sheet does not accept a blank reason', async () => {
     const onConfirm = jest.fn();
     await renderScreen(

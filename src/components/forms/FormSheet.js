@@ -1,9 +1,12 @@
 import {FormikProvider} from 'formik';
 import {useState} from 'react';
+import {Keyboard, StyleSheet} from 'react-native';
 
 import {Text} from '../basics/Text';
+import {Column} from '../layout/Flex';
 import {BottomSheet} from '../sheets/BottomSheet';
-import {DiscardSheet} from '../sheets/DiscardSheet';
+import {ConfirmButtons, ConfirmQuestion} from '../sheets/ConfirmContent';
+import {useDiscardPrompt} from '../sheets/DiscardSheet';
 import {FormActions, FormFields} from './FormContent';
 import {useForm} from './useForm';
 
@@ -18,7 +21,8 @@ function OpenFormSheet({
   destructive,
   children,
 }) {
-  const [isDiscardOpen, setIsDiscardOpen] = useState(false);
+  const discardPrompt = useDiscardPrompt();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const form = useForm({
     initialValues,
     validationSchema,
@@ -27,27 +31,55 @@ function OpenFormSheet({
       onClose();
     },
   });
+
+  function requestClose() {
+    if (form.dirty) {
+      Keyboard.dismiss();
+      setIsConfirmingDiscard(true);
+    } else {
+      onClose();
+    }
+  }
+
+  function resumeEditing() {
+    setIsConfirmingDiscard(false);
+  }
+
+  const formSheetProps = {
+    title,
+    onClose: requestClose,
+    footer: (
+      <FormActions
+        form={form}
+        submitLabel={submitLabel}
+        destructive={destructive}
+      />
+    ),
+  };
+  // The question shares the form's Modal. If two stacked Modals unmount together,
+  // iOS dismisses only the upper one, and the lower one blocks all touches.
+  const discardSheetProps = {
+    label: discardPrompt.title,
+    onClose: resumeEditing,
+    footer: (
+      <ConfirmButtons
+        {...discardPrompt}
+        onConfirm={onClose}
+        onCancel={resumeEditing}
+      />
+    ),
+  };
+
   return (
     <FormikProvider value={form}>
       <BottomSheet
         visible
-        title={title}
-        onClose={() => (form.dirty ? setIsDiscardOpen(true) : onClose())}
-        footer={
-          <FormActions
-            form={form}
-            submitLabel={submitLabel}
-            destructive={destructive}
-          />
-        }>
-        {Boolean(message) && <Text color="secondary">{message}</Text>}
-        <FormFields form={form}>{children}</FormFields>
-        {/* iOS presents a second modal only from inside the first. */}
-        <DiscardSheet
-          visible={isDiscardOpen}
-          onClose={() => setIsDiscardOpen(false)}
-          onDiscard={onClose}
-        />
+        {...(isConfirmingDiscard ? discardSheetProps : formSheetProps)}>
+        {isConfirmingDiscard && <ConfirmQuestion {...discardPrompt} />}
+        <Column style={isConfirmingDiscard && styles.hidden}>
+          {Boolean(message) && <Text color="secondary">{message}</Text>}
+          <FormFields form={form}>{children}</FormFields>
+        </Column>
       </BottomSheet>
     </FormikProvider>
   );
@@ -57,3 +89,5 @@ function OpenFormSheet({
 export function FormSheet({visible, ...sheetProps}) {
   return visible ? <OpenFormSheet {...sheetProps} /> : null;
 }
+
+const styles = StyleSheet.create({hidden: {display: 'none'}});

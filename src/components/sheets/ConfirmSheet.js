@@ -1,12 +1,8 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
-import {IconBadge} from '../basics/IconBadge';
-import {Text} from '../basics/Text';
-import {Button} from '../buttons/Button';
 import {ErrorBanner} from '../feedback/Banner';
-import {Column} from '../layout/Flex';
 import {BottomSheet} from './BottomSheet';
+import {ConfirmButtons, ConfirmQuestion} from './ConfirmContent';
 
 function OpenConfirmSheet({
   onClose,
@@ -19,7 +15,6 @@ function OpenConfirmSheet({
   icon,
   children,
 }) {
-  const {t} = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
   const [error, setError] = useState(null);
 
@@ -44,34 +39,22 @@ function OpenConfirmSheet({
       footer={
         <>
           <ErrorBanner error={error} />
-          <Button
-            label={confirmLabel}
-            variant={destructive ? 'danger' : 'primary'}
-            loading={isConfirming}
-            onPress={handleConfirm}
-          />
-          <Button
-            label={cancelLabel ?? t('cancel')}
-            variant="secondary"
-            onPress={() => onClose()}
+          <ConfirmButtons
+            confirmLabel={confirmLabel}
+            cancelLabel={cancelLabel}
+            destructive={destructive}
+            isConfirming={isConfirming}
+            onConfirm={handleConfirm}
+            onCancel={onClose}
           />
         </>
       }>
-      <Column gap="sm" align="center">
-        <IconBadge
-          icon={icon ?? (destructive ? 'alert-outline' : 'help')}
-          tone={destructive ? 'error' : 'primary'}
-          size={64}
-        />
-        <Text role="heading" variant="heading" align="center">
-          {title}
-        </Text>
-        {Boolean(message) && (
-          <Text color="secondary" align="center">
-            {message}
-          </Text>
-        )}
-      </Column>
+      <ConfirmQuestion
+        title={title}
+        message={message}
+        icon={icon}
+        destructive={destructive}
+      />
       {children}
     </BottomSheet>
   );
