@@ -15,6 +15,8 @@ async function shareRecord() {
   return uri;
 }
 
+afterEach(() => jest.useRealTimers());
+
 test('the sheet gets the file under the requested name and type', async () => {
   await shareRecord();
 
@@ -36,6 +38,18 @@ test('dismissing the sheet is not an error', async () => {
   RNShare.open.mockResolvedValueOnce({success: false});
 
   await expect(shareRecord()).resolves.toBeDefined();
+});
+
+test('a cancelled share on iOS stays pending while the sheet is being dismissed', async () => {
+  jest.useFakeTimers();
+  RNShare.open.mockResolvedValueOnce({success: false});
+  const onResolved = jest.fn();
+
+  shareRecord().then(onResolved);
+  await jest.advanceTimersByTimeAsync(300);
+
+  expect(RNShare.open).toHaveBeenCalled();
+  expect(onResolved).not.toHaveBeenCalled();
 });
 
 test('shared files are removed on the next start', async () => {
