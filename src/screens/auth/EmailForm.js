@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {FormikProvider} from 'formik';
 import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
 import {useSelector} from 'react-redux';
 import {
   Banner,
@@ -32,6 +33,8 @@ export function EmailForm() {
     validationSchema: signInSchema,
     onSubmit: async values => {
       const email = values.email.trim();
+      // On Android the next screen avoids only a keyboard that opens after it has mounted.
+      Keyboard.dismiss();
       passkeySignIn.reset();
       await requestCode.mutateAsync({email});
       navigation.navigate('CodeEntry', {email});

@@ -7,7 +7,11 @@ function ProblemText({problem}) {
   const {t} = useTranslation('movement');
   const text = t(`problems.${problem.code}`, problem);
   return (
-    <Text variant="caption" color="secondary" align="center" aria-live="polite">
+    <Text
+      variant="caption"
+      color="secondary"
+      align="center"
+      accessibilityLiveRegion="polite">
       {problem.itemName ? `${problem.itemName}: ${text}` : text}
     </Text>
   );
