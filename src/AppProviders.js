@@ -7,11 +7,10 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import {useSelector} from 'react-redux';
+import {CalendarProvider} from './CalendarProvider';
 import {ToastProvider} from './components';
 import {usePlatform} from './context/ServicesContext';
 import {ServicesProvider} from './context/ServicesProvider';
-import {TimeZoneContext} from './formatting';
-import {selectTimeZone} from './store/deviceSlice';
 import {
   selectLanguagePreference,
   selectThemePreference,
@@ -21,16 +20,13 @@ import {createI18n, resolveLanguage} from './translations';
 
 function LocaleProvider({children}) {
   const {deviceInfo} = usePlatform();
-  const timeZone = useSelector(selectTimeZone);
   const language =
     useSelector(selectLanguagePreference) ??
     resolveLanguage(deviceInfo.getLanguageTags());
   const i18n = useMemo(() => createI18n(language), [language]);
   return (
     <I18nextProvider i18n={i18n}>
-      <TimeZoneContext.Provider value={timeZone}>
-        {children}
-      </TimeZoneContext.Provider>
+      <CalendarProvider>{children}</CalendarProvider>
     </I18nextProvider>
   );
 }

@@ -3,6 +3,11 @@
   src: url('../../src/assets/fonts/Poppins-Medium.ttf');
 }
 @font-face {
+  font-family: Poppins-Medium;
+  font-style: italic;
+  src: url('../../src/assets/fonts/Poppins-Medium_italic.ttf');
+}
+@font-face {
   font-family: Poppins-SemiBold;
   src: url('../../src/assets/fonts/Poppins-SemiBold.ttf');
 }

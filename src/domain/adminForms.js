@@ -1,4 +1,5 @@
 import {number, object, string} from 'yup';
+import {ONE_SIZE} from '../formatting/text';
 
 const MAX_NAME_LENGTH = 200;
 const MAX_CODE_LENGTH = 64;
@@ -6,8 +7,9 @@ const MAX_EMAIL_LENGTH = 254;
 const MAX_TEXT_LENGTH = 4000;
 const MAX_SIZE_COUNT = 50;
 const MAX_LIFESPAN_DAYS = 36500;
-// The server's name for the size of an item that has no sizes.
-const ONE_SIZE = 'One size';
+// A comma before a space always separates, so "42, 42,5" is two sizes.
+const SIZE_SEPARATOR_PATTERN = /;|,(?=\s|$)/;
+const HALF_SIZE_PATTERN = /^\d+,5$/;
 
 const requireText = maxLength => string().trim().required().max(maxLength);
 
@@ -30,7 +32,12 @@ export function getChangedFields(form, initialValues, values) {
 }
 
 export function parseSizes(text = '') {
-  const sizes = text.split(/[,;]/).map(size => size.trim());
+  const sizes = text
+    .split(SIZE_SEPARATOR_PATTERN)
+    .flatMap(part =>
+      HALF_SIZE_PATTERN.test(part.trim()) ? part : part.split(','),
+    )
+    .map(size => size.trim());
   return [...new Set(sizes.filter(Boolean))];
 }
 

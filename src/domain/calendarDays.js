@@ -39,7 +39,3 @@ export function getDueAt(issuedAt, lifespanDays, timeZone) {
 export function getDaysUntilDue(dueAt, today, timeZone) {
   return moment.utc(getDay(dueAt, timeZone)).diff(moment.utc(today), 'days');
 }
-
-export function isOverdue(dueAt, today, timeZone) {
-  return getDaysUntilDue(dueAt, today, timeZone) < 0;
-}

@@ -1,6 +1,6 @@
 import {getDay, getDaysUntilDue} from './calendarDays';
 
-export const DUE_SOON_DAYS = 14;
+const DUE_SOON_DAYS = 14;
 
 /**
  * @typedef {object} Calendar
@@ -19,6 +19,10 @@ export function getDueStatus(dueAt, {today, timeZone}) {
     return 'overdue';
   }
   return daysUntilDue <= DUE_SOON_DAYS ? 'dueSoon' : 'current';
+}
+
+export function isOverdue({dueAt}, calendar) {
+  return getDueStatus(dueAt, calendar) === 'overdue';
 }
 
 /** The share of an assignment's lifespan that has elapsed, from 0 to 1. */

@@ -1,4 +1,4 @@
-import {getDueStatus, getElapsedShare} from './dueStatus';
+import {getDueStatus, getElapsedShare, isOverdue} from './dueStatus';
 
 const EARLY_REISSUE_ELAPSED_SHARE = 0.5;
 
@@ -29,12 +29,8 @@ function sumQty(rows) {
   return rows.reduce((total, row) => total + row.qty, 0);
 }
 
-function isPastDue(assignment, {calendar}) {
-  return getDueStatus(assignment.dueAt, calendar) === 'overdue';
-}
-
 /** An inactive item cannot be issued, so it cannot be required either. */
-export function getRequiredQty(equipment, item) {
+function getRequiredQty(equipment, item) {
   const requirement = equipment.requirements.find(
     row => row.itemId === item.id,
   );
@@ -69,7 +65,7 @@ export function listKitGaps(equipment) {
     const held = listHeld(equipment, item.id);
     const usable = item.requiresReturn
       ? held
-      : held.filter(assignment => !isPastDue(assignment, equipment));
+      : held.filter(assignment => !isOverdue(assignment, equipment.calendar));
     const qty = requiredQty - sumQty(usable);
     const cause = usable.length < held.length ? 'overdue' : 'missing';
     return qty > 0 ? [{item, qty, cause}] : [];
@@ -83,7 +79,9 @@ export function isFullyEquipped(equipment) {
   );
   const isMet = item =>
     sumQty(
-      listHeld(equipment, item.id).filter(row => !isPastDue(row, equipment)),
+      listHeld(equipment, item.id).filter(
+        row => !isOverdue(row, equipment.calendar),
+      ),
     ) >= getRequiredQty(equipment, item);
   return requiredItems.length > 0 && requiredItems.every(isMet);
 }
@@ -94,7 +92,7 @@ export function canExchangeInOneTap(equipment, assignment) {
     equipment.employee.active &&
     item.active &&
     item.requiresReturn &&
-    isPastDue(assignment, equipment)
+    isOverdue(assignment, equipment.calendar)
   );
 }
 

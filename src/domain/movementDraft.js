@@ -1,5 +1,5 @@
 import {getDueAt} from './calendarDays';
-import {getDueStatus} from './dueStatus';
+import {isOverdue} from './dueStatus';
 import {hasIdleTimeoutElapsed} from './idleTime';
 import {createId} from './ids';
 import {findItem, getDefaultSize, listKitGaps} from './kit';
@@ -82,11 +82,9 @@ export function createKitLines(equipment) {
  */
 export function createExchangeLines(equipment, assignment) {
   const item = findItem(equipment, assignment.itemId);
-  const isOverdue =
-    getDueStatus(assignment.dueAt, equipment.calendar) === 'overdue';
   const inLine = {
     ...createInLine(assignment),
-    reason: isOverdue ? 'expired' : null,
+    reason: isOverdue(assignment, equipment.calendar) ? 'expired' : null,
   };
   if (!item.active) {
     return [inLine];

@@ -1,4 +1,4 @@
-export const MIN_SIGNATURE_POINTS = 20;
+const MIN_SIGNATURE_POINTS = 20;
 
 /** @param {{pointCount: number, base64: ?string} | null} signature */
 export function isSignatureComplete(signature) {

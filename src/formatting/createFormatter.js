@@ -3,7 +3,7 @@ import 'moment/locale/pt-br';
 
 import moment from 'moment-timezone';
 
-import {formatItemName, ONE_SIZE} from './text';
+import {formatItemName, joinParts, ONE_SIZE} from './text';
 
 const DAY_FORMAT = 'YYYY-MM-DD';
 const DAY_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
@@ -12,7 +12,7 @@ const DAY_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
  * Returns formatting functions for one language and time zone.
  * A date value is an ISO instant, milliseconds since the epoch, or a 'YYYY-MM-DD' calendar day.
  */
-export function createFormatter({t, language, timeZone}) {
+export function createFormatter({t, language, today, timeZone}) {
   function parseDate(value) {
     const date = DAY_PATTERN.test(value)
       ? moment.tz(value, DAY_FORMAT, timeZone)
@@ -20,17 +20,17 @@ export function createFormatter({t, language, timeZone}) {
     return date.locale(language);
   }
 
-  const getDay = (value = Date.now()) => parseDate(value).format(DAY_FORMAT);
+  const getDay = value => parseDate(value).format(DAY_FORMAT);
   const formatDate = value => parseDate(value).format('D MMM YYYY');
   const formatShortDate = value => parseDate(value).format('D MMM');
   const formatTime = value => parseDate(value).format('HH:mm');
 
   function formatDay(value) {
     const day = getDay(value);
-    if (day === getDay()) {
+    if (day === today) {
       return t('common:today');
     }
-    const yesterday = getDay(parseDate(Date.now()).subtract(1, 'day'));
+    const yesterday = getDay(parseDate(today).subtract(1, 'day'));
     return day === yesterday ? t('common:yesterday') : formatDate(value);
   }
 
@@ -60,9 +60,14 @@ export function createFormatter({t, language, timeZone}) {
     return qty > 1 ? `${qty} × ${name}` : name;
   }
 
+  function formatMovementEmployee({isEmployeeDeleted, employeeName}) {
+    if (isEmployeeDeleted) {
+      return t('common:deletedEmployee');
+    }
+    return employeeName ?? t('adminMovements:unknownEmployee');
+  }
+
   return {
-    timeZone,
-    getDay,
     formatDate,
     formatShortDate,
     formatTime,
@@ -82,6 +87,9 @@ export function createFormatter({t, language, timeZone}) {
         maximumFractionDigits: fractionDigits,
       }),
     formatPercent: ratio => ratio.toLocaleString(language, {style: 'percent'}),
+    formatEmployeeSummary: ({department, badgeNo}) =>
+      joinParts(department, t('common:badgeNamed', {badgeNo})),
+    formatMovementEmployee,
     formatSize: size =>
       size === ONE_SIZE ? t('common:oneSize') : t('common:sizeNamed', {size}),
     formatSizeName: size => (size === ONE_SIZE ? t('common:oneSize') : size),

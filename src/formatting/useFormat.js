@@ -3,15 +3,23 @@ import {useTranslation} from 'react-i18next';
 
 import {createFormatter} from './createFormatter';
 
-/** Carries the organisation's IANA time zone. */
-export const TimeZoneContext = createContext('UTC');
+/** Carries `{today, timeZone}`: the day on the server's clock, in the organisation's time zone. */
+export const CalendarContext = createContext(null);
+
+export function useCalendar() {
+  return useContext(CalendarContext);
+}
+
+export function useToday() {
+  return useCalendar().today;
+}
 
 export function useFormat() {
   const {t, i18n} = useTranslation();
-  const timeZone = useContext(TimeZoneContext);
+  const {today, timeZone} = useCalendar();
   const {language} = i18n;
   return useMemo(
-    () => createFormatter({t, language, timeZone}),
-    [t, language, timeZone],
+    () => createFormatter({t, language, today, timeZone}),
+    [t, language, today, timeZone],
   );
 }

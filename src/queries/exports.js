@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
+import {useToday} from '../formatting';
 import {useShareDownload} from './serverQueries';
-import {useToday} from './today';
 
 const MIME_TYPES = {
   xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',

@@ -1,8 +1,8 @@
 import {useMutation, useQuery} from '@tanstack/react-query';
 import {useServices} from '../context/ServicesContext';
+import {useToday} from '../formatting';
 import {getLocalQueryOptions, useLocalQuery} from './localQueries';
 import {usePages} from './serverQueries';
-import {useToday} from './today';
 
 /** Lists this device's movements, newest first. Days are 'YYYY-MM-DD' and every filter is optional. */
 export function useHistory({fromDay, toDay, type, onlyFailed} = {}) {

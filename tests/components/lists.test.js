@@ -11,6 +11,7 @@ import {
 } from '../../src/components';
 import {enterText, pressButton} from '../support/interactions';
 import {PHONE, renderScreen, resizeWindow, TABLET} from '../support/renderApp';
+import {mockBackButton} from '../support/systemEvents';
 
 const ITEMS = [
   {id: 'gloves', name: 'Gloves', day: 'Today'},
@@ -116,7 +117,10 @@ describe('TwoPane on a tablet', () => {
     );
   }
 
+  let pressBackButton;
+
   beforeEach(async () => {
+    pressBackButton = mockBackButton();
     await renderScreen(<ItemPanes />, {window: TABLET});
     await pressButton('Gloves');
   });
@@ -142,6 +146,14 @@ describe('TwoPane on a tablet', () => {
     resizeWindow(PHONE);
 
     expect(screen.getByLabelText('SKU')).toHaveDisplayValue('GLV-C5');
+  });
+
+  test("returns to the list on Android's back button in a narrowed window", async () => {
+    resizeWindow(PHONE);
+
+    await pressBackButton();
+
+    expect(screen.getByText('Helmet')).toBeVisible();
   });
 
   test('asks before Back discards changes in a narrowed window', async () => {

@@ -10,6 +10,16 @@ test('sizes are trimmed, and blank or repeated ones are dropped', () => {
   expect(parseSizes(' S,M ; ,M,XL tall,')).toEqual(['S', 'M', 'XL tall']);
 });
 
+test.each([
+  ['42,5', ['42,5']],
+  ['42, 42,5, 43,', ['42', '42,5', '43']],
+  ['42;42,5', ['42', '42,5']],
+  ['41,42', ['41', '42']],
+  ['4,5,6', ['4', '5', '6']],
+])('a comma is decimal only in a half size: "%s"', (text, expected) => {
+  expect(parseSizes(text)).toEqual(expected);
+});
+
 test('an item with one size has an empty sizes field', () => {
   expect(itemForm.toValues(buildItem({sizes: ['One size']})).sizes).toBe('');
 });

@@ -9,10 +9,13 @@ function buildFormatter({
   language = 'en',
   timeZone = 'America/Sao_Paulo',
 } = {}) {
-  return createFormatter({t: createI18n(language).t, language, timeZone});
+  return createFormatter({
+    t: createI18n(language).t,
+    language,
+    today: '2027-03-01',
+    timeZone,
+  });
 }
-
-afterEach(() => jest.useRealTimers());
 
 test('an instant is shown in the organisation’s time zone', () => {
   expect(buildFormatter().formatDateTime(LATE_EVENING)).toBe(
@@ -40,9 +43,7 @@ test.each([
   ['2027-03-01T03:00:00Z', 'Today'],
   ['2027-03-01T02:59:00Z', 'Yesterday'],
   ['2027-02-28T02:59:00Z', '27 Feb 2027'],
-])('late on 1 March in São Paulo, %s is "%s"', (instant, expected) => {
-  jest.useFakeTimers({now: Date.parse(LATE_EVENING)});
-
+])('on 1 March in São Paulo, %s is "%s"', (instant, expected) => {
   expect(buildFormatter().formatDay(instant)).toBe(expected);
 });
 

@@ -1,4 +1,5 @@
-import {getDay, isOverdue} from '../../src/domain/calendarDays';
+import {getDay} from '../../src/domain/calendarDays';
+import {isOverdue} from '../../src/domain/dueStatus';
 import {
   buildAssignment,
   buildIncomingLine,
@@ -62,8 +63,12 @@ describe('an issue on 1 March at 22:30 in São Paulo with a 30-day lifespan', ()
   });
 
   test('is overdue from 1 April, not on 31 March', () => {
-    expect(isOverdue(dueAt, '2027-03-31', TIME_ZONE)).toBe(false);
-    expect(isOverdue(dueAt, '2027-04-01', TIME_ZONE)).toBe(true);
+    expect(isOverdue({dueAt}, {today: '2027-03-31', timeZone: TIME_ZONE})).toBe(
+      false,
+    );
+    expect(isOverdue({dueAt}, {today: '2027-04-01', timeZone: TIME_ZONE})).toBe(
+      true,
+    );
   });
 });
 

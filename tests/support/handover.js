@@ -1,5 +1,4 @@
 import {act, configure, fireEvent, screen} from '@testing-library/react-native';
-import {AppState, BackHandler} from 'react-native';
 import {
   buildAssignment,
   buildEmployee,
@@ -121,38 +120,4 @@ export async function syncServerData({services, server}, changes) {
 
 export async function setOnline({platform}, isOnline) {
   await act(async () => platform.network.setOnline(isOnline));
-}
-
-/** Records the listeners of `emitter` for the rest of the test. */
-function captureListeners(emitter, eventName) {
-  const listeners = [];
-  jest
-    .spyOn(emitter, 'addEventListener')
-    .mockImplementation((name, listener) => {
-      const entry = {name, listener};
-      listeners.push(entry);
-      return {remove: () => listeners.splice(listeners.indexOf(entry), 1)};
-    });
-  return () =>
-    listeners
-      .filter(({name}) => name === eventName)
-      .map(({listener}) => listener);
-}
-
-/** Call before rendering. Returns the function that brings the app to the foreground. */
-export function mockAppState() {
-  const getListeners = captureListeners(AppState, 'change');
-  return () =>
-    act(async () => getListeners().forEach(listener => listener('active')));
-}
-
-/** Call before rendering. Returns the function that presses Android's back button. */
-export function mockBackButton() {
-  const getListeners = captureListeners(BackHandler, 'hardwareBackPress');
-  return () =>
-    act(async () =>
-      getListeners()
-        .reverse()
-        .some(listener => listener()),
-    );
 }

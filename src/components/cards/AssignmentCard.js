@@ -1,8 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {getDueStatus, getElapsedShare} from '../../domain/dueStatus';
-import {joinParts, useFormat} from '../../formatting';
-import {useToday} from '../../queries/today';
+import {joinParts, useCalendar, useFormat} from '../../formatting';
 import {spacing} from '../../theme';
 import {CategoryIcon} from '../basics/IconBadge';
 import {Text} from '../basics/Text';
@@ -37,7 +36,7 @@ export function AssignmentCard({
 }) {
   const {t} = useTranslation('movement');
   const format = useFormat();
-  const calendar = {today: useToday(), timeZone: format.timeZone};
+  const calendar = useCalendar();
   const dueStatus = status ?? getDueStatus(assignment.dueAt, calendar);
   const appearance = STATUS_APPEARANCES[dueStatus];
   const details = joinParts(

@@ -15,9 +15,7 @@ export function MovementRow({movement, ...rowProps}) {
     movement;
   const isVoid = VOID_STATUSES.includes(serverStatus);
   const showsError = syncState === 'failed' && !isVoid;
-  const title = isEmployeeDeleted
-    ? t('deletedEmployee')
-    : movement.employeeName;
+  const title = format.formatMovementEmployee(movement);
   const subtitle = showsError
     ? getErrorMessage(serverError, t)
     : joinParts(

@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {useFormat} from '../../formatting';
+import {useFormat, useToday} from '../../formatting';
 import {
   createThemedStyles,
   MIN_TARGET_SIZE,
@@ -36,7 +36,7 @@ export function Calendar({from, to = from, onSelectDay}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const format = useFormat();
-  const today = format.getDay();
+  const today = useToday();
   const [monthDay, setMonthDay] = useState(to ?? from ?? today);
   const weeks = getWeeks(monthDay);
   const addMonths = monthCount =>

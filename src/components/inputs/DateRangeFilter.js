@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {addDays} from '../../domain/calendarDays';
-import {useFormat} from '../../formatting';
+import {useFormat, useToday} from '../../formatting';
 import {Button} from '../buttons/Button';
 import {Chip, ChipGroup} from '../buttons/Chip';
 import {BottomSheet} from '../sheets/BottomSheet';
@@ -10,7 +10,7 @@ import {Calendar} from './Calendar';
 
 function usePresets() {
   const {t} = useTranslation();
-  const today = useFormat().getDay();
+  const today = useToday();
   const createLastDays = count => ({
     label: t('dateRange.lastDays', {count}),
     range: {from: addDays(today, 1 - count), to: today},

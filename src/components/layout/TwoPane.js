@@ -1,6 +1,6 @@
-import {useNavigation} from '@react-navigation/native';
+import {useFocusEffect, useNavigation} from '@react-navigation/native';
 import {useCallback, useMemo, useState} from 'react';
-import {View} from 'react-native';
+import {BackHandler, View} from 'react-native';
 
 import {createThemedStyles, useIsWide} from '../../theme';
 import {StateView} from '../feedback/StateView';
@@ -62,6 +62,24 @@ export function TwoPane({selection, list, renderDetail, placeholder}) {
     discardSheetProps,
   } = selection;
   const hasDetail = selectedId !== null;
+  const isListHidden = hasDetail && !isWide;
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!isListHidden) {
+        return undefined;
+      }
+      const subscription = BackHandler.addEventListener(
+        'hardwareBackPress',
+        () => {
+          requestSelection(null);
+          return true;
+        },
+      );
+      return () => subscription.remove();
+    }, [isListHidden, requestSelection]),
+  );
+
   const pane = useMemo(
     () => ({
       isDetail: true,
@@ -76,7 +94,9 @@ export function TwoPane({selection, list, renderDetail, placeholder}) {
     <View style={styles.panes}>
       <View
         style={
-          isWide ? styles.listPane : [styles.fill, hasDetail && styles.hidden]
+          isWide
+            ? styles.listPane
+            : [styles.fill, isListHidden && styles.hidden]
         }>
         {list}
       </View>

@@ -69,7 +69,10 @@ export function ListRow({
           {...touchableProps}>
           {leading}
           <View style={styles.texts}>
-            <Text variant="label" color={muted ? 'secondary' : 'default'}>
+            <Text
+              variant="label"
+              color={muted ? 'secondary' : 'default'}
+              style={muted && styles.muted}>
               {title}
             </Text>
             {Boolean(subtitle) && (
@@ -122,6 +125,7 @@ const useStyles = createThemedStyles(({tones}) => ({
   },
   padded: {minHeight: 56, paddingHorizontal: CARD_PADDING, paddingVertical: 11},
   selected: {backgroundColor: tones.primary.background},
+  muted: {fontStyle: 'italic'},
   disabled: {opacity: 0.5},
   texts: {flex: 1},
   trailing: {maxWidth: '42%'},

@@ -11,12 +11,10 @@ import {
   Text,
 } from '../../components';
 import {useFormat} from '../../formatting';
-import {useEmployeeSummary} from './useEmployeeSummary';
 
 function MatchedCandidate({candidate}) {
   const {t} = useTranslation('identification');
   const format = useFormat();
-  const formatSummary = useEmployeeSummary();
 
   return (
     <Column gap="sm" align="center">
@@ -27,7 +25,7 @@ function MatchedCandidate({candidate}) {
         {candidate.name}
       </Text>
       <Text color="secondary" align="center">
-        {formatSummary(candidate)}
+        {format.formatEmployeeSummary(candidate)}
       </Text>
       <StatusPill
         tone="success"
@@ -45,7 +43,7 @@ function MatchedCandidate({candidate}) {
 
 function CandidateList({candidates, onChoose}) {
   const {t} = useTranslation('identification');
-  const formatSummary = useEmployeeSummary();
+  const format = useFormat();
 
   return (
     <Column>
@@ -58,7 +56,7 @@ function CandidateList({candidates, onChoose}) {
               <Avatar name={candidate.name} uri={candidate.photo} size={72} />
             }
             title={candidate.name}
-            subtitle={formatSummary(candidate)}
+            subtitle={format.formatEmployeeSummary(candidate)}
             chevron
             onPress={() => onChoose(candidate)}
           />

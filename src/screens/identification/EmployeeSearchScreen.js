@@ -18,11 +18,10 @@ import {CameraModal} from '../../components/camera/CameraModal';
 import {CodeScanner} from '../../components/camera/CodeScanner';
 import {useServices} from '../../context/ServicesContext';
 import {MANUAL_IDENTIFICATION} from '../../domain/identification';
-import {getErrorMessage} from '../../formatting';
+import {getErrorMessage, useFormat} from '../../formatting';
 import {useRosterSearch} from '../../queries/roster';
 import {selectIsOnline} from '../../store/syncSlice';
 import {SnapshotAgeBanner} from './SnapshotAgeBanner';
-import {useEmployeeSummary} from './useEmployeeSummary';
 
 export function EmployeeSearchScreen({navigation, route}) {
   const isOnline = useSelector(selectIsOnline);
@@ -30,7 +29,7 @@ export function EmployeeSearchScreen({navigation, route}) {
   const onlyWithoutFace = isOnline && Boolean(route.params?.onlyWithoutFace);
   const {t} = useTranslation('identification');
   const {roster} = useServices();
-  const formatSummary = useEmployeeSummary();
+  const format = useFormat();
   const search = useSearch();
   const query = useRosterSearch(search.term, {onlyWithoutFace});
   const [isScanning, setIsScanning] = useState(false);
@@ -137,7 +136,7 @@ export function EmployeeSearchScreen({navigation, route}) {
           <ListRow
             leading={<Avatar name={employee.name} />}
             title={employee.name}
-            subtitle={formatSummary(employee)}
+            subtitle={format.formatEmployeeSummary(employee)}
             trailing={
               !employee.active && (
                 <StatusPill tone="neutral" label={t('common:inactive')} />

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Avatar, Card, Column, Row, StatusPill, Text} from '../../components';
-import {useEmployeeSummary} from '../identification/useEmployeeSummary';
+import {useFormat} from '../../formatting';
 
 const METHOD_APPEARANCES = {
   face: {tone: 'success', icon: 'face-recognition'},
@@ -10,7 +10,7 @@ const METHOD_APPEARANCES = {
 
 export function EmployeeCard({employee, identification: {identMethod}}) {
   const {t} = useTranslation('movement');
-  const formatSummary = useEmployeeSummary();
+  const format = useFormat();
 
   return (
     <Card>
@@ -19,7 +19,7 @@ export function EmployeeCard({employee, identification: {identMethod}}) {
         <Column gap="xs" style={styles.description}>
           <Text variant="heading">{employee.name}</Text>
           <Text variant="caption" color="secondary">
-            {formatSummary(employee)}
+            {format.formatEmployeeSummary(employee)}
           </Text>
           <StatusPill
             {...METHOD_APPEARANCES[identMethod]}

@@ -1,11 +1,9 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
 import {QueryView, Screen, StateView} from '../../components';
 import {useServices} from '../../context/ServicesContext';
+import {useCalendar} from '../../formatting';
 import {useEmployeeEquipment} from '../../queries/roster';
-import {useToday} from '../../queries/today';
-import {selectTimeZone} from '../../store/deviceSlice';
 
 /**
  * Calls `children` with the employee's Equipment (see domain/kit.js), or renders
@@ -15,7 +13,7 @@ export function EquipmentLoader({employeeId, onLeave, children}) {
   const {t} = useTranslation('movement');
   const {location} = useServices();
   const query = useEmployeeEquipment(employeeId);
-  const calendar = {today: useToday(), timeZone: useSelector(selectTimeZone)};
+  const calendar = useCalendar();
 
   // Confirm never waits for a fix, so one is fetched ahead of it.
   useEffect(() => location.keepWarm(), [location]);

@@ -16,7 +16,7 @@ import {
 } from '../../components';
 import {MovementLinesCard} from '../../components/cards/MovementLinesCard';
 import {addDueDates} from '../../domain/movementDraft';
-import {getErrorMessage, useFormat} from '../../formatting';
+import {getErrorMessage, useCalendar, useFormat} from '../../formatting';
 import {useLocalMovement} from '../../queries/history';
 import {usePointStock} from '../../queries/roster';
 import {selectIsOnline} from '../../store/syncSlice';
@@ -50,12 +50,13 @@ function SyncBanner({movement}) {
 function ReceiptDetails({movement, signatureUri}) {
   const {t} = useTranslation('movement');
   const format = useFormat();
+  const {timeZone} = useCalendar();
   const items = usePointStock().data?.items ?? [];
   const {handedOverAt} = movement;
   const lines = addDueDates(movement.lines, {
     items,
     handedOverAt,
-    timeZone: format.timeZone,
+    timeZone,
   });
 
   return (
@@ -71,7 +72,7 @@ function ReceiptDetails({movement, signatureUri}) {
           {t(`receipt.titles.${movement.type}`)}
         </Text>
         <Text color="secondary" align="center">
-          {movement.employeeName ?? t('common:deletedEmployee')}
+          {format.formatMovementEmployee(movement)}
         </Text>
       </Column>
       <SyncBanner movement={movement} />

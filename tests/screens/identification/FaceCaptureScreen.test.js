@@ -5,13 +5,13 @@ import {
   getButton,
   goToReview,
   marta,
-  mockAppState,
   press,
   renderCounter,
   setOnline,
   syncServerData,
 } from '../../support/handover';
 import {failConnection, replyWithError} from '../../support/replies';
+import {mockAppState} from '../../support/systemEvents';
 
 const MANUAL_SEARCH = 'Search by badge or name';
 const omar = buildEmployee({name: 'Omar Haddad', badgeNo: '00112'});

@@ -7,13 +7,13 @@ import {
   getButton,
   gloves,
   goToReview,
-  mockBackButton,
   openIssue,
   press,
   setOnline,
   syncServerData,
 } from '../../support/handover';
 import {replyWithError} from '../../support/replies';
+import {mockBackButton} from '../../support/systemEvents';
 
 async function openReview() {
   const app = await openIssue();

@@ -4,14 +4,13 @@ import {
   expectStep,
   getButton,
   goToReview,
-  mockAppState,
-  mockBackButton,
   openEquipment,
   openIssue,
   press,
 } from '../../support/handover';
 import {renderApp} from '../../support/renderApp';
 import {restartServices} from '../../support/startServices';
+import {mockAppState, mockBackButton} from '../../support/systemEvents';
 
 const MINUTE_MS = 60 * 1000;
 

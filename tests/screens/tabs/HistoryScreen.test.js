@@ -211,3 +211,28 @@ describe('the detail', () => {
     expect(screen.queryByText(/Marta Silva|00417|Signature/)).toBeNull();
   });
 });
+
+test('"Deleted employee" is in italics', async () => {
+  await sendIssue();
+  terminal.server.data.deleted.employeeIds = [terminal.employee.id];
+  await terminal.services.sync.syncNow();
+
+  await openHistory();
+
+  expect(await screen.findByText('Deleted employee')).toHaveStyle({
+    fontStyle: 'italic',
+  });
+});
+
+test(`"Today" is the server's day on a device whose clock is two days ahead`, async () => {
+  terminal.server.on('GET /snapshot', ({next}) => ({
+    ...next(),
+    serverTime: new Date(Date.now() - 2 * DAY_MS).toISOString(),
+  }));
+  await terminal.services.sync.syncNow();
+  await sendIssue();
+
+  await openHistory();
+
+  expect(await screen.findByRole('heading', {name: 'Today'})).toBeVisible();
+});

@@ -6,9 +6,8 @@ import {
 } from '../../../components';
 import {listNamedSizes} from '../../../domain/adminForms';
 import {isCertificateExpired} from '../../../domain/kit';
-import {joinParts} from '../../../formatting';
+import {joinParts, useToday} from '../../../formatting';
 import {useCatalog} from '../../../queries/catalog';
-import {useToday} from '../../../queries/today';
 import {RecordListScreen} from '../records/RecordListScreen';
 import {RecordRow} from '../records/RecordRow';
 import {ItemDetail} from './ItemDetail';

@@ -14,8 +14,8 @@ import {
 } from '../../../components';
 import {itemForm} from '../../../domain/adminForms';
 import {isCertificateExpired} from '../../../domain/kit';
+import {useToday} from '../../../formatting';
 import {useItem, useSaveItem} from '../../../queries/catalog';
-import {useToday} from '../../../queries/today';
 import {ActivationButton} from '../records/ActivationButton';
 import {NEW_RECORD_ID, RecordLoader} from '../records/RecordLoader';
 import {useRecordForm} from '../records/useRecordForm';

@@ -12,13 +12,11 @@ import {
 } from '../../../components';
 import {useFormat} from '../../../formatting';
 import {useCancelDeletionRequest} from '../../../queries/deletionRequests';
-import {useEmployeeSummary} from '../../identification/useEmployeeSummary';
 import {ErasureSheet} from './ErasureSheet';
 
 export function DeletionRequestCard({request}) {
   const {t} = useTranslation('adminEmployees');
   const format = useFormat();
-  const formatSummary = useEmployeeSummary();
   const {employee} = request;
   const isOpen = request.status === 'open';
 
@@ -28,7 +26,7 @@ export function DeletionRequestCard({request}) {
         <ListRow
           leading={<Avatar name={employee.name} />}
           title={employee.name}
-          subtitle={formatSummary(employee)}
+          subtitle={format.formatEmployeeSummary(employee)}
         />
       ) : (
         <ListRow

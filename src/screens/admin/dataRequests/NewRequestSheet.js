@@ -7,9 +7,9 @@ import {
   useSearch,
   useToast,
 } from '../../../components';
+import {useFormat} from '../../../formatting';
 import {useRecordDeletionRequest} from '../../../queries/deletionRequests';
 import {useEmployees} from '../../../queries/employees';
-import {useEmployeeSummary} from '../../identification/useEmployeeSummary';
 
 const requestSchema = object({employeeId: string().required()});
 
@@ -40,7 +40,7 @@ export function NewRequestSheet({visible, onClose}) {
 
 function EmployeeField() {
   const {t} = useTranslation('adminEmployees');
-  const formatSummary = useEmployeeSummary();
+  const format = useFormat();
   const search = useSearch();
   const employees = useEmployees({q: search.term});
   return (
@@ -53,7 +53,7 @@ function EmployeeField() {
       toOption={employee => ({
         value: employee.id,
         label: employee.name,
-        description: formatSummary(employee),
+        description: format.formatEmployeeSummary(employee),
         leading: <Avatar name={employee.name} />,
       })}
     />

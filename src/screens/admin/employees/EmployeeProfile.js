@@ -12,13 +12,11 @@ import {
 } from '../../../components';
 import {useFormat} from '../../../formatting';
 import {useReferencePhoto} from '../../../queries/employees';
-import {useEmployeeSummary} from '../../identification/useEmployeeSummary';
 
 export function EmployeeProfile({employee}) {
   const {t} = useTranslation('adminEmployees');
   const navigation = useNavigation();
   const format = useFormat();
-  const formatSummary = useEmployeeSummary();
   const photo = useReferencePhoto(employee);
   const status = employee.active
     ? {tone: 'success', icon: 'check', label: t('common:active')}
@@ -36,7 +34,7 @@ export function EmployeeProfile({employee}) {
           <Column gap="xs" align="flex-start" style={styles.identity}>
             <Text variant="heading">{employee.name}</Text>
             <Text variant="caption" color="secondary">
-              {formatSummary(employee)}
+              {format.formatEmployeeSummary(employee)}
             </Text>
             <StatusPill {...status} />
           </Column>

@@ -12,8 +12,8 @@ import {
   useSearch,
 } from '../../../components';
 import {ExportSheet} from '../../../components/sheets/ExportSheet';
+import {useFormat} from '../../../formatting';
 import {useCreateEmployee, useEmployees} from '../../../queries/employees';
-import {useEmployeeSummary} from '../../identification/useEmployeeSummary';
 import {EmployeeDetail} from './EmployeeDetail';
 import {EmployeeFormSheet} from './EmployeeFormSheet';
 
@@ -122,7 +122,7 @@ export function EmployeesScreen({navigation}) {
 
 function EmployeeListRow({employee, ...rowProps}) {
   const {t} = useTranslation('adminEmployees');
-  const formatSummary = useEmployeeSummary();
+  const format = useFormat();
   const status = employee.active ? (
     employee.hasFace && (
       <StatusPill
@@ -143,7 +143,7 @@ function EmployeeListRow({employee, ...rowProps}) {
       chevron
       leading={<Avatar name={employee.name} />}
       title={employee.name}
-      subtitle={formatSummary(employee)}
+      subtitle={format.formatEmployeeSummary(employee)}
       trailing={status}
       {...rowProps}
     />

@@ -9,8 +9,8 @@ import {
   StateView,
   SuccessMotion,
 } from '../../../components';
+import {useFormat} from '../../../formatting';
 import {useWithdrawConsent} from '../../../queries/employees';
-import {useEmployeeSummary} from '../../identification/useEmployeeSummary';
 
 export function EnrolmentResult({employee, onClose}) {
   const {t} = useTranslation('adminEmployees');
@@ -38,7 +38,7 @@ export function EnrolmentResult({employee, onClose}) {
 
 function SimilarFaceWarning({employee, onClose}) {
   const {t} = useTranslation('adminEmployees');
-  const formatSummary = useEmployeeSummary();
+  const format = useFormat();
   const withdrawConsent = useWithdrawConsent(employee.id);
   return (
     <Screen
@@ -76,7 +76,7 @@ function SimilarFaceWarning({employee, onClose}) {
               <Avatar name={similar.name} uri={similar.photo} size={64} />
             }
             title={similar.name}
-            subtitle={formatSummary(similar)}
+            subtitle={format.formatEmployeeSummary(similar)}
           />
         ))}
       </CardList>

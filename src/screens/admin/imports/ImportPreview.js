@@ -5,11 +5,10 @@ import {joinParts, useFormat} from '../../../formatting';
 import {ImportActionPill, ImportCounts} from './ImportCounts';
 
 const ROW_DESCRIBERS = {
-  employees: (row, t) => ({
+  employees: (row, t, format) => ({
     title: row.name,
     subtitle: joinParts(
-      row.department,
-      t('common:badgeNamed', {badgeNo: row.badgeNo}),
+      format.formatEmployeeSummary(row),
       row.active === false && t('common:inactive'),
     ),
   }),

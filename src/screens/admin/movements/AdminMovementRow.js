@@ -1,18 +1,15 @@
-import {useTranslation} from 'react-i18next';
 import {ListRow, MovementTypeIcon} from '../../../components';
 import {joinParts, useFormat} from '../../../formatting';
 import {MovementStatusPill} from './MovementStatusPill';
-import {getEmployeeLabel} from './movementText';
 
 /** With `showsEmployee` off, the row suits a list of one employee's movements. */
 export function AdminMovementRow({movement, showsEmployee = true, ...props}) {
-  const {t} = useTranslation('adminMovements');
   const format = useFormat();
   const isApplied = movement.status === 'applied';
   const lines = format.formatMovementLines(movement.lines);
   const texts = showsEmployee
     ? {
-        title: getEmployeeLabel(movement, t),
+        title: format.formatMovementEmployee(movement),
         subtitle: [
           joinParts(lines, format.formatTime(movement.handedOverAt)),
           movement.pointName,

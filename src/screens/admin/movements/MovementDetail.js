@@ -1,14 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {
-  Card,
-  CardList,
-  DetailGrid,
-  ListRow,
-  MovementTypeIcon,
-  QueryView,
-  Screen,
-} from '../../../components';
+import {Card, DetailGrid, QueryView, Screen} from '../../../components';
+import {MovementEmployeeCard} from '../../../components/cards/MovementEmployeeCard';
 import {MovementEvidence} from '../../../components/cards/MovementEvidence';
 import {MovementLinesCard} from '../../../components/cards/MovementLinesCard';
 import {joinParts, useFormat} from '../../../formatting';
@@ -16,7 +9,6 @@ import {useMovement, useServerMediaUri} from '../../../queries/movements';
 import {MovementActions} from './MovementActions';
 import {MovementNotices} from './MovementNotices';
 import {MovementStatusPill} from './MovementStatusPill';
-import {getEmployeeLabel} from './movementText';
 
 const COORDINATE_DECIMALS = 5;
 
@@ -57,25 +49,15 @@ export function MovementDetail({movementId}) {
 }
 
 function EmployeeCard({movement}) {
-  const {t} = useTranslation('adminMovements');
-  const format = useFormat();
   const navigation = useNavigation();
-  const {employeeId, employeeBadgeNo: badgeNo} = movement;
+  const {employeeId, employeeBadgeNo} = movement;
   const openEmployee = () => navigation.navigate('AdminEmployee', {employeeId});
+
   return (
-    <CardList>
-      <ListRow
-        leading={<MovementTypeIcon type={movement.type} />}
-        title={getEmployeeLabel(movement, t)}
-        muted={movement.isEmployeeDeleted}
-        subtitle={joinParts(
-          badgeNo && t('common:badgeNamed', {badgeNo}),
-          format.formatDateTime(movement.handedOverAt),
-        )}
-        chevron={Boolean(badgeNo)}
-        onPress={badgeNo ? openEmployee : undefined}
-      />
-    </CardList>
+    <MovementEmployeeCard
+      movement={movement}
+      onPress={employeeBadgeNo ? openEmployee : undefined}
+    />
   );
 }
 

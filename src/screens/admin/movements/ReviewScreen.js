@@ -10,7 +10,7 @@ import {
 import {joinParts, useFormat} from '../../../formatting';
 import {useReviewMovements} from '../../../queries/movements';
 import {MovementDetail} from './MovementDetail';
-import {getEmployeeLabel, getRejectionMessage} from './movementText';
+import {getRejectionMessage} from './movementText';
 
 export function ReviewScreen() {
   const {t} = useTranslation('adminMovements');
@@ -68,7 +68,7 @@ function ReviewRow({movement, ...props}) {
   return (
     <ListRow
       leading={<MovementTypeIcon type={movement.type} />}
-      title={getEmployeeLabel(movement, t)}
+      title={format.formatMovementEmployee(movement)}
       muted={movement.isEmployeeDeleted}
       subtitle={
         <>

@@ -1,18 +1,14 @@
-import {useTranslation} from 'react-i18next';
 import {Avatar, ListRow, Row} from '../../../components';
-import {joinParts} from '../../../formatting';
+import {useFormat} from '../../../formatting';
 
 /** An employee with a line of pills (`children`), which opens their page. */
 export function EmployeeRow({employee, selection, children}) {
-  const {t} = useTranslation('reports');
+  const format = useFormat();
   return (
     <ListRow
       leading={<Avatar name={employee.name} />}
       title={employee.name}
-      subtitle={joinParts(
-        employee.department,
-        t('common:badgeNamed', {badgeNo: employee.badgeNo}),
-      )}
+      subtitle={format.formatEmployeeSummary(employee)}
       chevron
       selected={employee.id === selection.selectedId}
       onPress={() => selection.openDetail(employee.id)}>

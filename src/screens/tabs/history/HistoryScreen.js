@@ -14,10 +14,9 @@ import {
   createDefaultPeriod,
   resolvePeriod,
 } from '../../../domain/historyPeriod';
-import {useFormat} from '../../../formatting';
+import {useFormat, useToday} from '../../../formatting';
 import {useHistory} from '../../../queries/history';
 import {useSyncOnRefetch} from '../../../queries/useSyncOnRefetch';
-import {useToday} from '../../../queries/today';
 import {selectSyncStatus} from '../../../store/syncSlice';
 import {MovementDetail} from './MovementDetail';
 

@@ -3,19 +3,17 @@ import {
   Banner,
   Button,
   Card,
-  CardList,
   DetailGrid,
   ErrorBanner,
-  ListRow,
-  MovementTypeIcon,
   QueryView,
   Screen,
   StateView,
   SyncBadge,
 } from '../../../components';
+import {MovementEmployeeCard} from '../../../components/cards/MovementEmployeeCard';
 import {MovementEvidence} from '../../../components/cards/MovementEvidence';
 import {MovementLinesCard} from '../../../components/cards/MovementLinesCard';
-import {getErrorMessage, joinParts, useFormat} from '../../../formatting';
+import {getErrorMessage} from '../../../formatting';
 import {
   useLocalMovement,
   useMovementMediaUri,
@@ -40,25 +38,6 @@ function StatusBanners({movement}) {
         />
       )}
     </>
-  );
-}
-
-function EmployeeCard({movement}) {
-  const {t} = useTranslation();
-  const format = useFormat();
-  const {isEmployeeDeleted, employeeBadgeNo: badgeNo} = movement;
-  return (
-    <CardList>
-      <ListRow
-        leading={<MovementTypeIcon type={movement.type} />}
-        title={isEmployeeDeleted ? t('deletedEmployee') : movement.employeeName}
-        muted={isEmployeeDeleted}
-        subtitle={joinParts(
-          badgeNo && t('badgeNamed', {badgeNo}),
-          format.formatDateTime(movement.handedOverAt),
-        )}
-      />
-    </CardList>
   );
 }
 
@@ -124,7 +103,7 @@ export function MovementDetail({movementId}) {
           movement ? (
             <>
               <StatusBanners movement={movement} />
-              <EmployeeCard movement={movement} />
+              <MovementEmployeeCard movement={movement} />
               <MovementLinesCard lines={movement.lines} />
               <MovementEvidence
                 movement={movement}

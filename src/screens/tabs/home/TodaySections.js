@@ -13,9 +13,8 @@ import {
   StatCard,
   StateView,
 } from '../../../components';
-import {useFormat} from '../../../formatting';
+import {useFormat, useToday} from '../../../formatting';
 import {useHistory, useTodayCounts} from '../../../queries/history';
-import {useToday} from '../../../queries/today';
 
 // History has the rest.
 const MAX_ROW_COUNT = 8;
