@@ -1,4 +1,4 @@
-"""Celery's configuration, and the way requests hand work to it."""
+"""Celery's configuration."""
 
 from typing import Any
 
@@ -6,7 +6,6 @@ from celery import Celery, Task
 from flask import Flask
 
 from kitpoint.discovery import import_submodules
-from kitpoint.transactions import run_after_commit
 
 BROKER_TIMEOUT_SECONDS = 1
 
@@ -40,8 +39,3 @@ def create_celery(app: Flask, broker_url: str) -> Celery:
     )
     celery.set_default()
     return celery
-
-
-def enqueue_after_commit(task: Task, *args: str) -> None:
-    """Enqueue `task` once the transaction commits. The message is lost if the broker is down."""
-    run_after_commit(lambda: task.delay(*args))

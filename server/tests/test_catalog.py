@@ -75,3 +75,11 @@ def test_catalog_is_filtered(admin_client, query):
     items = admin_client.get(f"/catalog?{query}").json["items"]
 
     assert [item["name"] for item in items] == ["Helmet"]
+
+
+def test_sizes_that_differ_only_in_case_are_one_size(admin_client):
+    item = create_item()
+
+    response = admin_client.patch(f"/catalog/{item.id}", json={"sizes": ["M", "m", "L"]})
+
+    assert response.json["sizes"] == ["M", "L"]

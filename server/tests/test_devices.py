@@ -177,3 +177,9 @@ def test_last_seen_time_is_written_at_most_once_a_minute(seconds, is_updated):
         record_device_contact(device)
 
     assert (device.last_seen_at > first_seen_at) is is_updated
+
+
+def test_device_names_the_operator_who_requested_it(device_client):
+    response = device_client.get(f"/devices/{device_client.device.id}")
+
+    assert response.json["requestedBy"] == str(device_client.operator.id)

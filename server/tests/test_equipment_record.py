@@ -98,6 +98,15 @@ def test_signature_whose_file_is_lost_is_marked(admin_client, device_client):
     assert "Signature not on file" in get_text(admin_client, employee)
 
 
+def test_signature_without_strokes_is_marked(admin_client, device_client):
+    employee = create_employee()
+    body = build_issue(device_client, create_stock(device_client.point), employee)
+    send_movement(device_client, body)
+    upload_media(device_client, body["id"], body["signatureId"], build_image(colour="white"))
+
+    assert "Signature not on file" in get_text(admin_client, employee)
+
+
 def test_reversal_is_marked_with_its_author_and_reason(admin_client, device_client):
     employee = create_employee()
     movement = sign_issue(device_client, employee)

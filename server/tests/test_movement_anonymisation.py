@@ -3,8 +3,9 @@ from sqlalchemy import select
 
 from kitpoint.extensions import db
 from kitpoint.models.assignment import Assignment, AssignmentClosure
+from tests.support.client import create_client
 from tests.support.employee_factories import create_employee
-from tests.support.factories import create_item
+from tests.support.factories import create_device, create_item
 from tests.support.movement_factories import (
     build_issue,
     build_photos,
@@ -34,7 +35,7 @@ def stock(device_client, item):
 
 
 def delete_employee(admin_client, employee):
-    assert admin_client.delete(f"/employees/{employee.id}").status_code in {200, 204}
+    assert admin_client.delete(f"/employees/{employee.id}").status_code == 204
 
 
 def test_deletion_keeps_the_movement_without_personal_data(
@@ -129,6 +130,18 @@ def test_media_of_a_deleted_employee_is_accepted_and_discarded(
     response = upload_media(device_client, body["id"], body["signatureId"])
 
     assert (response.status_code, list(media_directory.iterdir())) == (200, [])
+
+
+def test_device_bound_again_can_upload_the_media_of_a_deleted_employee(
+    admin_client, device_client, employee, stock
+):
+    body = build_issue(device_client, stock, employee)
+    send_movement(device_client, body)
+    delete_employee(admin_client, employee)
+    new_client = create_client(device_client.operator, create_device(device_client.point))
+    send_movement(new_client, body, 200)
+
+    assert upload_media(new_client, body["id"], body["signatureId"]).status_code == 200
 
 
 def test_reversal_assigns_nothing_to_a_deleted_employee(admin_client, device_client, employee):

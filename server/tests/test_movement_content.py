@@ -162,3 +162,11 @@ def test_handover_time_is_never_later_than_first_receipt(device_client, body):
     movement = send_movement(device_client, body | {"createdAt": "2199-01-01T00:00:00Z"})
 
     assert movement.handed_over_at == movement.received_at
+
+
+def test_listed_movement_has_the_devices_own_time(device_client, body):
+    send_movement(device_client, body | {"createdAt": "2025-03-01T10:00:00Z", "clockOffsetMs": 900})
+
+    [movement] = device_client.get("/movements").json["items"]
+
+    assert movement["createdAt"] == "2025-03-01T10:00:00Z"

@@ -25,6 +25,12 @@ def test_added_operator_can_sign_in(admin_client, client):
     assert response.json["operator"].items() >= body.items()
 
 
+def test_email_of_an_internal_mail_server_is_accepted(admin_client):
+    response = admin_client.post("/operators", json={"email": "dana@plant.local", "name": "Dana"})
+
+    assert response.status_code == 201
+
+
 def test_email_is_unique_without_case(admin_client):
     create_operator(email="dana@example.com")
 

@@ -191,6 +191,12 @@ def test_low_stock_counts_levels_at_or_below_their_minimum(admin_client, points)
     assert get_overview(admin_client, pointId=points.north.id)["lowStockCount"] == 1
 
 
+def test_stock_of_an_inactive_point_is_not_low(admin_client):
+    create_stock(create_point(active=False), qty=0, minimum_qty=5)
+
+    assert get_overview(admin_client)["lowStockCount"] == 0
+
+
 def issue_at(point, time, qty=1, is_face_match=False):
     client = create_client(create_operator(), create_device(point))
     body = build_issue(client, create_stock(point), qty=qty, createdAt=time.isoformat())

@@ -1,5 +1,7 @@
 import pytest
 
+from kitpoint.extensions import db
+from kitpoint.models.point import Point
 from kitpoint.services.paging import encode_cursor
 from tests.support.factories import create_point
 
@@ -23,6 +25,12 @@ def test_pages_hold_every_row_once(admin_client, limit):
         pages.append(get_page(admin_client, limit=limit, cursor=cursor))
 
     assert [item["code"] for page in pages for item in page["items"]] == codes
+
+
+def test_limit_above_the_maximum_gives_a_page_of_500(admin_client):
+    db.session.add_all(Point(name="Dock", code=f"C{index}") for index in range(501))
+
+    assert len(list_names(admin_client, limit=1000)) == 500
 
 
 def test_row_inserted_before_the_cursor_does_not_shift_the_next_page(admin_client):

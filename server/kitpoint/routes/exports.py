@@ -1,9 +1,9 @@
-from collections.abc import Iterator
 from uuid import UUID
 
 from flask import Blueprint, Response, stream_with_context
 
 from kitpoint.api.access import Access
+from kitpoint.api.attachments import CSV_TYPE, PDF_TYPE, XLSX_TYPE, send_attachment
 from kitpoint.api.routing import route
 from kitpoint.models.organisation import Language
 from kitpoint.schemas.exports import (
@@ -19,15 +19,11 @@ from kitpoint.services.callers import Caller
 from kitpoint.services.equipment_record.document import create_equipment_record
 from kitpoint.services.exports import definitions
 from kitpoint.services.exports.files import start_export
-from kitpoint.services.mail import get_mail_language
+from kitpoint.services.organisation import get_operator_language
 
 blueprint = Blueprint("exports", __name__)
 
-PDF_TYPE = "application/pdf"
-MIME_TYPES = {
-    ExportFormat.CSV: "text/csv",
-    ExportFormat.XLSX: "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
-}
+MIME_TYPES = {ExportFormat.CSV: CSV_TYPE, ExportFormat.XLSX: XLSX_TYPE}
 EXPORT_TYPES = tuple(MIME_TYPES.values())
 
 
@@ -69,7 +65,7 @@ def export_equipment_record(employee_id: UUID, query: DocumentQuery, caller: Cal
 
 
 def get_language(query: DocumentQuery, caller: Caller) -> Language:
-    return query.language or get_mail_language(caller.operator)
+    return query.language or get_operator_language(caller.operator)
 
 
 def send_export(
@@ -77,11 +73,3 @@ def send_export(
 ) -> Response:
     chunks = stream_with_context(start_export(caller.operator, definition, query.format))
     return send_attachment(chunks, f"{definition.name}.{query.format}", MIME_TYPES[query.format])
-
-
-def send_attachment(content: bytes | Iterator[bytes], file_name: str, mime_type: str) -> Response:
-    headers = {
-        "Content-Disposition": f"attachment; filename={file_name}",
-        "Cache-Control": "no-store",
-    }
-    return Response(content, mimetype=mime_type, headers=headers)

@@ -60,5 +60,4 @@ def get_face_consent(employee_id: UUID) -> FaceConsentResponse:
 
 @route(blueprint, "GET", "/employees/<employee_id>/photo", Access.ADMIN, file_types=("image/jpeg",))
 def get_reference_photo(employee_id: UUID) -> Response:
-    photo = consent.get_reference_photo(employee_id)
-    return Response(photo, mimetype="image/jpeg", headers={"Cache-Control": "no-store"})
+    return Response(consent.get_reference_photo(employee_id), mimetype="image/jpeg")

@@ -1,6 +1,7 @@
 from flask import Blueprint, Response
 
 from kitpoint.api.access import Access
+from kitpoint.api.attachments import XLSX_TYPE, send_attachment
 from kitpoint.api.routing import MEGABYTE, route
 from kitpoint.schemas.imports import (
     ImportForm,
@@ -16,8 +17,6 @@ from kitpoint.services.organisation import get_organisation
 
 blueprint = Blueprint("imports", __name__)
 
-XLSX_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
-
 
 @route(blueprint, "POST", "/imports/<kind>", Access.ADMIN, max_body_bytes=MAX_FILE_BYTES + MEGABYTE)
 def import_file(
@@ -30,5 +29,4 @@ def import_file(
 @route(blueprint, "GET", "/imports/<kind>/template", Access.ADMIN, file_types=(XLSX_TYPE,))
 def get_import_template(kind: ImportKind, query: ImportTemplateQuery) -> Response:
     chunks = runner.stream_template(kind, query.language or get_organisation().language)
-    headers = {"Content-Disposition": f'attachment; filename="{kind}-template.xlsx"'}
-    return Response(b"".join(chunks), mimetype=XLSX_TYPE, headers=headers)
+    return send_attachment(b"".join(chunks), f"{kind}-template.xlsx", XLSX_TYPE)

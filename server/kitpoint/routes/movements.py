@@ -63,10 +63,7 @@ def upload_movement_media(
 )
 def get_movement_media(movement_id: UUID, media_id: UUID, caller: Caller) -> Response:
     path, content_type = evidence.get_movement_media(caller, movement_id, media_id)
-    response = send_file(path, content_type, conditional=False)
-    # A cached copy would outlive the employee's erasure.
-    response.headers["Cache-Control"] = "no-store"
-    return response
+    return send_file(path, content_type, conditional=False)
 
 
 @route(blueprint, "GET", "/movements/review", Access.ADMIN)

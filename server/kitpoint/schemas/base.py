@@ -19,6 +19,8 @@ from werkzeug.datastructures import FileStorage
 
 MAX_NAME_LENGTH = 200
 MAX_CODE_LENGTH = 64
+MAX_COUNT = 1_000_000
+MAX_PAGE_SIZE = 500
 MIN_YEAR = 1970
 MAX_YEAR = 2200
 
@@ -79,7 +81,7 @@ Code = Annotated[str, limit_text(MAX_CODE_LENGTH), NoNul]
 Reason = Annotated[str, limit_text(500), NoNul]
 LongText = Annotated[str, limit_text(4000), NoNul]
 SearchTerm = Annotated[str, limit_text(MAX_NAME_LENGTH, min_length=0), NoNul]
-Count = Annotated[int, Field(ge=0, le=1_000_000)]
+Count = Annotated[int, Field(ge=0, le=MAX_COUNT)]
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]
 Timestamp = Annotated[AwareDatetime, AfterValidator(check_year), AfterValidator(convert_to_utc)]
@@ -91,8 +93,14 @@ UploadedFile = Annotated[
 ]
 
 
+def cap_page_size(limit: int) -> int:
+    return min(limit, MAX_PAGE_SIZE)
+
+
 class PageQuery(Schema):
-    limit: int = Field(default=50, ge=1, le=500)
+    limit: Annotated[int, Field(ge=1), AfterValidator(cap_page_size)] = Field(
+        default=50, description=f"A value above {MAX_PAGE_SIZE} counts as {MAX_PAGE_SIZE}."
+    )
     cursor: Annotated[str, limit_text(4000), NoNul] | None = None
 
 

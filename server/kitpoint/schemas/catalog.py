@@ -12,7 +12,11 @@ MAX_LIFESPAN_DAYS = 36_500
 
 
 def normalise_sizes(sizes: list[str]) -> list[str]:
-    return list(dict.fromkeys(sizes)) or [ONE_SIZE]
+    """Keep the first spelling of each size, compared without case."""
+    sizes_by_key: dict[str, str] = {}
+    for size in sizes:
+        sizes_by_key.setdefault(size.casefold(), size)
+    return list(sizes_by_key.values()) or [ONE_SIZE]
 
 
 Sizes = Annotated[list[Code], Field(max_length=MAX_SIZE_COUNT), AfterValidator(normalise_sizes)]

@@ -29,6 +29,7 @@ class DeviceResponse(Schema):
     status: DeviceStatus
     point_id: UUID
     point_name: str
+    requested_by: UUID = Field(validation_alias="requested_by_id")
     requested_by_name: str
     requested_at: datetime
     decided_at: datetime | None

@@ -70,6 +70,7 @@ class MovementSummary(MovementResult):
     employee_name: str | None = read_related("employee", "name")
     employee_badge_no: str | None = read_related("employee", "badge_no")
     is_employee_deleted: bool
+    created_at: datetime
     operator_id: UUID
     device_id: UUID
     point_id: UUID
@@ -89,7 +90,6 @@ class MovementResponse(MovementSummary):
     uploaded_by: UUID
     uploaded_by_name: str | None = read_related("uploader", "name")
     face_score: float | None
-    created_at: datetime
     clock_offset_ms: int
     received_at: datetime
     lat: float | None

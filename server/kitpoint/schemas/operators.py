@@ -1,13 +1,16 @@
 from typing import Annotated
 from uuid import UUID
 
-from email_validator import EmailNotValidError, validate_email
+from email_validator import SPECIAL_USE_DOMAIN_NAMES, EmailNotValidError, validate_email
 from pydantic import AfterValidator
 from pydantic_core import PydanticCustomError
 
 from kitpoint.models.operator import OperatorRole
 from kitpoint.models.organisation import Language
 from kitpoint.schemas.base import Name, PatchSchema, Schema, SearchQuery, limit_text, omittable
+
+# A site's own mail server often has a `.local` domain. This list is the library's setting for it.
+SPECIAL_USE_DOMAIN_NAMES.remove("local")
 
 
 def normalise_email(value: str) -> str:

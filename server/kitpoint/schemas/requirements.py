@@ -7,9 +7,7 @@ from pydantic_core import PydanticCustomError
 from kitpoint.models.item import ItemCategory
 from kitpoint.models.movement import MAX_LINE_QTY
 from kitpoint.schemas.base import Name, Schema
-
-# A whole kit must fit in one movement.
-MAX_REQUIRED_ITEMS = 50
+from kitpoint.schemas.movement_requests import MAX_LINE_COUNT
 
 
 class RequiredItem(Schema):
@@ -27,7 +25,8 @@ class RequirementsUpdate(Schema):
     department: Name
     items: Annotated[
         list[RequiredItem],
-        Field(max_length=MAX_REQUIRED_ITEMS),
+        # A whole kit must fit in one movement.
+        Field(max_length=MAX_LINE_COUNT),
         AfterValidator(reject_repeated_items),
     ]
 

@@ -5,7 +5,6 @@ from dataclasses import dataclass
 from datetime import date, time
 from typing import Any
 
-from babel import Locale
 from babel.dates import format_date
 from babel.numbers import format_decimal
 from sqlalchemy import select
@@ -14,17 +13,16 @@ from sqlalchemy.dialects.postgresql import insert
 from kitpoint.clock import get_current_time
 from kitpoint.extensions import db
 from kitpoint.models.daily_email import DailyEmailRun
-from kitpoint.models.item import ONE_SIZE
 from kitpoint.models.operator import Operator, OperatorRole
 from kitpoint.models.organisation import Language
 from kitpoint.models.overview import AssignmentFlag
-from kitpoint.services.mail import get_mail_language, send_mail
+from kitpoint.services.mail import send_mail
 from kitpoint.services.movements.review import count_movements_for_review
-from kitpoint.services.organisation import get_organisation
+from kitpoint.services.organisation import get_operator_language, get_organisation
 from kitpoint.services.overview.calendar import get_report_calendar
 from kitpoint.services.overview.figures import count_flagged_assignments, list_low_stock
 from kitpoint.services.overview.findings import refresh_findings
-from kitpoint.services.translations import translate
+from kitpoint.services.translations import get_locale, translate, translate_size
 from kitpoint.transactions import commit_transaction, roll_back_transaction
 
 logger = logging.getLogger(__name__)
@@ -71,12 +69,12 @@ def send_due_daily_emails() -> None:
 
 
 def list_pending_recipients(today: date) -> list[Operator]:
-    served_ids = select(DailyEmailRun.operator_id).where(DailyEmailRun.day >= today)
+    processed_ids = select(DailyEmailRun.operator_id).where(DailyEmailRun.day >= today)
     statement = select(Operator).where(
         Operator.role == OperatorRole.ADMIN,
         Operator.active,
         Operator.daily_email_enabled,
-        Operator.id.not_in(served_ids),
+        Operator.id.not_in(processed_ids),
     )
     return list(db.session.scalars(statement.order_by(Operator.email)))
 
@@ -107,9 +105,9 @@ def build_summary() -> DailySummary:
 
 
 def send_summary(recipient: Operator, summary: DailySummary) -> None:
-    language = get_mail_language(recipient)
+    language = get_operator_language(recipient)
     organisation = get_organisation().name
-    day = format_date(summary.day, "d MMM y", Locale.parse(language, sep="-"))
+    day = format_date(summary.day, "d MMM y", get_locale(language))
     paragraphs = [
         translate("reports.email_greeting", language, name=recipient.name),
         translate("reports.email_introduction", language, organisation=organisation, date=day),
@@ -135,7 +133,7 @@ def describe_findings(summary: DailySummary, language: Language) -> list[str]:
 
 
 def describe_count(key: str, count: int, language: Language) -> str:
-    total = format_decimal(count, locale=Locale.parse(language, sep="-"))
+    total = format_decimal(count, locale=get_locale(language))
     return translate(f"reports.{key}", language, count=count, total=total)
 
 
@@ -144,7 +142,7 @@ def describe_stock(row: Any, language: Language) -> str:
         "reports.email_low_stock_row",
         language,
         item=row.item_name,
-        size=translate("reports.one_size", language) if row.size == ONE_SIZE else row.size,
+        size=translate_size(row.size, language),
         point=row.point_name,
         qty=row.qty,
         minimum_qty=row.minimum_qty,

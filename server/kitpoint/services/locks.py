@@ -7,7 +7,7 @@ from sqlalchemy import bindparam, select, text
 from kitpoint.extensions import db
 from kitpoint.models.employee import Employee
 
-ADVISORY_LOCK = text("SELECT pg_advisory_xact_lock(:key)")
+ADVISORY_LOCK = text("SELECT pg_advisory_xact_lock(hashtextextended(:name, 0))")
 LOCK_EMPLOYEE = (
     select(Employee)
     .where(Employee.id == bindparam("employee_id"))
@@ -16,9 +16,14 @@ LOCK_EMPLOYEE = (
 )
 
 
+def lock_name(name: str) -> None:
+    """Serialise the transactions that pass the same `name`, for work that has no row to lock."""
+    db.session.execute(ADVISORY_LOCK, {"name": name})
+
+
 def lock_request_id(request_id: UUID) -> None:
     """Serialise requests with one client-made id, which may have no row to lock yet."""
-    db.session.execute(ADVISORY_LOCK, {"key": int.from_bytes(request_id.bytes[8:], signed=True)})
+    lock_name(f"request:{request_id}")
 
 
 def lock_employee(employee_id: UUID) -> Employee | None:

@@ -3,17 +3,10 @@
 from flask_mail import Message
 
 from kitpoint.extensions import mail
-from kitpoint.models.operator import Operator
-from kitpoint.models.organisation import Language
-from kitpoint.services.organisation import get_organisation
 
 
-def get_mail_language(operator: Operator) -> Language:
-    return operator.language or get_organisation().language
-
-
-def send_mail(recipient: str, subject: str, text: str, html: str | None = None) -> None:
+def send_mail(recipient: str, subject: str, text: str) -> None:
     """Send one message. A failure raises `OSError`, the base class of smtplib's errors."""
     # A subject may hold users' text, and a header cannot hold a line break.
     single_line_subject = " ".join(subject.split())
-    mail.send(Message(single_line_subject, recipients=[recipient], body=text, html=html))
+    mail.send(Message(single_line_subject, recipients=[recipient], body=text))

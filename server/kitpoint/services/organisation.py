@@ -29,6 +29,10 @@ def get_today() -> date:
     return get_local_date(get_current_time(), get_time_zone())
 
 
+def get_operator_language(operator: Operator) -> Language:
+    return operator.language or get_organisation().language
+
+
 def update_organisation(actor: Operator, update: OrganisationUpdate) -> Organisation:
     organisation = get_organisation()
     changes = update.get_changes()

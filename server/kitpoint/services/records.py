@@ -25,10 +25,14 @@ def get_record[T: Base](model: type[T], record_id: UUID, *, for_update: bool = F
 def apply_changes(record: Base, changes: dict[str, Any]) -> dict[str, Any]:
     """Assign `changes` to `record` and flush. Return those that differed from its values."""
     new_values = {name: value for name, value in changes.items() if getattr(record, name) != value}
-    for name, value in new_values.items():
+    assign_values(record, new_values)
+    db.session.flush()
+    return new_values
+
+
+def assign_values(record: Base, values: dict[str, Any]) -> None:
+    for name, value in values.items():
         if name == "active" and isinstance(record, Activatable):
             record.set_active(value)
         else:
             setattr(record, name, value)
-    db.session.flush()
-    return new_values

@@ -20,6 +20,7 @@ from kitpoint.schemas.requirements import (
 )
 from kitpoint.services.audit import record_audit_entry
 from kitpoint.services.live_updates import publish_change
+from kitpoint.services.locks import lock_name
 from kitpoint.services.paging import PageResult, paginate_rows
 from kitpoint.services.search import build_search_filter
 
@@ -114,8 +115,6 @@ def check_items_exist(body: RequirementsUpdate) -> None:
 
 def lock_requirements(department_key: str) -> dict[UUID, Requirement]:
     """Return the department's requirements by item id, locked against concurrent edits."""
-    # A department is not a row, so there may be nothing to lock with FOR UPDATE.
-    lock_key = func.hashtextextended(f"requirements:{department_key}", 0)
-    db.session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    lock_name(f"requirements:{department_key}")
     requirements = db.session.scalars(select(Requirement).filter_by(department_key=department_key))
     return {requirement.item_id: requirement for requirement in requirements}

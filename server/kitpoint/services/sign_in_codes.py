@@ -13,8 +13,9 @@ from kitpoint.errors import UnauthorizedError
 from kitpoint.extensions import db
 from kitpoint.models.authentication import SignInCode
 from kitpoint.models.operator import Operator
-from kitpoint.services.mail import get_mail_language, send_mail
+from kitpoint.services.mail import send_mail
 from kitpoint.services.operators import find_operator_by_email
+from kitpoint.services.organisation import get_operator_language
 from kitpoint.services.sessions import SignIn, start_session
 from kitpoint.services.translations import translate
 from kitpoint.settings import get_settings
@@ -30,7 +31,7 @@ def send_sign_in_code(email: str) -> None:
     operator = find_operator_by_email(email)
     if operator is None:
         return
-    language = get_mail_language(operator)
+    language = get_operator_language(operator)
     code = issue_code(operator.id)
     commit_transaction()
     send_mail(

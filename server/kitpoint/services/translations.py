@@ -4,6 +4,9 @@ import json
 from functools import cache
 from pathlib import Path
 
+from babel import Locale
+
+from kitpoint.models.item import ONE_SIZE
 from kitpoint.models.organisation import Language
 
 TRANSLATIONS_DIRECTORY = Path(__file__).parent.parent / "translations"
@@ -18,6 +21,14 @@ def translate(key: str, language: Language, **values: object) -> str:
     texts = load_texts(language, namespace)
     plural_name = f"{name}_one" if values.get("count") == 1 else f"{name}_other"
     return texts[plural_name if plural_name in texts else name].format(**values)
+
+
+def translate_size(size: str, language: Language) -> str:
+    return translate("reports.one_size", language) if size == ONE_SIZE else size
+
+
+def get_locale(language: Language) -> Locale:
+    return Locale.parse(language, sep="-")
 
 
 @cache

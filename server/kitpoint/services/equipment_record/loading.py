@@ -5,20 +5,17 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from sqlalchemy import Row, select
-from sqlalchemy.orm import aliased, selectinload
+from sqlalchemy.orm import joinedload, selectinload
 
 from kitpoint.extensions import db
-from kitpoint.models.assignment import Assignment, AssignmentClosure, AssignmentStatus, ClosureCause
+from kitpoint.models.assignment import Assignment, AssignmentClosure, ClosureCause
 from kitpoint.models.employee import Employee
 from kitpoint.models.item import Item
 from kitpoint.models.movement import Movement
 from kitpoint.models.operator import Operator
-from kitpoint.models.point import Point
 from kitpoint.services.records import get_record
 
 type HeldRows = Sequence[Row[Assignment, Item]]
-# The names are those of the point, the operator, and the administrator who resolved the movement.
-type MovementRows = Sequence[Row[Movement, str, str, str]]
 type ClosureRows = Sequence[Row[AssignmentClosure, Assignment, Item, str]]
 
 
@@ -26,7 +23,7 @@ type ClosureRows = Sequence[Row[AssignmentClosure, Assignment, Item, str]]
 class RecordData:
     employee: Employee
     held_assignments: HeldRows
-    movements: MovementRows
+    movements: Sequence[Movement]
     closures: ClosureRows
 
 
@@ -43,21 +40,23 @@ def _load_held_assignments(employee_id: UUID) -> HeldRows:
     return db.session.execute(
         select(Assignment, Item)
         .join(Item, Item.id == Assignment.item_id)
-        .where(Assignment.employee_id == employee_id, Assignment.status == AssignmentStatus.ACTIVE)
+        .where(Assignment.employee_id == employee_id, Assignment.is_active)
         .order_by(Item.search_text, Assignment.issued_at)
     ).all()
 
 
-def _load_movements(employee_id: UUID) -> MovementRows:
-    resolver = aliased(Operator)
-    return db.session.execute(
-        select(Movement, Point.name, Operator.name, resolver.name)
-        .outerjoin(Point, Point.id == Movement.point_id)
-        .outerjoin(Operator, Operator.id == Movement.operator_id)
-        .outerjoin(resolver, resolver.id == Movement.resolved_by)
+def _load_movements(employee_id: UUID) -> Sequence[Movement]:
+    return db.session.scalars(
+        select(Movement)
         .where(Movement.employee_id == employee_id)
         .order_by(Movement.handed_over_at, Movement.id)
-        .options(selectinload(Movement.lines), selectinload(Movement.media))
+        .options(
+            joinedload(Movement.point),
+            joinedload(Movement.operator),
+            joinedload(Movement.resolver),
+            selectinload(Movement.lines),
+            selectinload(Movement.media),
+        )
     ).all()
 
 

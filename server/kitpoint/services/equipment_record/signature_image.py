@@ -1,7 +1,10 @@
 import logging
 from pathlib import Path
 
-from PIL import Image, ImageOps
+from PIL import Image
+
+from kitpoint.services.media import IMAGE_DECODING_ERRORS
+from kitpoint.services.signatures import find_stroke_box, flatten_signature
 
 logger = logging.getLogger(__name__)
 
@@ -10,15 +13,16 @@ MAX_SIZE_IN_PIXELS = (520, 150)
 
 
 def load_signature_image(path: Path) -> Image.Image | None:
-    """Return the strokes on white, cropped and scaled for print, or None for an unreadable file."""
+    """Return the strokes cropped and scaled for print, or None for an unreadable or blank file."""
     try:
         with Image.open(path) as source:
-            strokes = source.convert("RGBA")
-    except OSError:
+            signature = flatten_signature(source)
+    except IMAGE_DECODING_ERRORS:
         logger.warning("Signature file %s is missing or unreadable", path)
         return None
-    image = Image.new("L", strokes.size, "white")
-    image.paste(strokes, mask=strokes)
-    image = image.crop(ImageOps.invert(image).getbbox())
-    image.thumbnail(MAX_SIZE_IN_PIXELS)
-    return image
+    stroke_box = find_stroke_box(signature)
+    if stroke_box is None:
+        return None
+    strokes = signature.crop(stroke_box)
+    strokes.thumbnail(MAX_SIZE_IN_PIXELS)
+    return strokes

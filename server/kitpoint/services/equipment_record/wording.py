@@ -4,12 +4,10 @@ from datetime import datetime
 from pathlib import Path
 from zoneinfo import ZoneInfo
 
-from babel import Locale
 from babel.dates import format_date
 
 from kitpoint.clock import get_current_time
 from kitpoint.models.employee import Employee
-from kitpoint.models.item import ONE_SIZE
 from kitpoint.models.movement import MediaKind, Movement, MovementLine, MovementStatus
 from kitpoint.models.organisation import Language, Organisation
 from kitpoint.services.equipment_record.content import (
@@ -20,7 +18,7 @@ from kitpoint.services.equipment_record.content import (
 )
 from kitpoint.services.equipment_record.loading import ClosureRows, HeldRows, RecordData
 from kitpoint.services.media import get_movement_media_path
-from kitpoint.services.translations import translate
+from kitpoint.services.translations import get_locale, translate, translate_size
 
 NO_VALUE = "–"
 
@@ -29,7 +27,7 @@ class RecordWording:
     def __init__(self, organisation: Organisation, language: Language) -> None:
         self._organisation = organisation
         self._language = language
-        self._locale = Locale.parse(language, sep="-")
+        self._locale = get_locale(language)
         self._time_zone = ZoneInfo(organisation.time_zone)
 
     def build_content(self, data: RecordData) -> RecordContent:
@@ -52,8 +50,8 @@ class RecordWording:
             movements_heading=self._translate("record_movements", total=len(data.movements)),
             no_movements_note=self._translate("record_no_movements"),
             movements=[
-                self._build_movement(number, *row)
-                for number, row in enumerate(data.movements, start=1)
+                self._build_movement(number, movement)
+                for number, movement in enumerate(data.movements, start=1)
             ],
             page_number_template=self._translate(
                 "record_page_number", page="{page}", page_count="{page_count}"
@@ -102,25 +100,18 @@ class RecordWording:
         table = self._build_table(["item", "sku", "size", "short_qty", "date", "closed_by"], rows)
         return TableSection(self._translate("record_closures"), table, empty_note="")
 
-    def _build_movement(
-        self,
-        number: int,
-        movement: Movement,
-        point_name: str | None,
-        operator_name: str | None,
-        resolver_name: str | None,
-    ) -> MovementContent:
+    def _build_movement(self, number: int, movement: Movement) -> MovementContent:
         type_name = self._translate(f"type_{movement.type}")
         return MovementContent(
             heading=f"{number}. {type_name} · {self._format_time(movement.handed_over_at)}",
             reference=f"{self._translate('column_movement_id')}: {movement.id}",
             details=self._translate(
                 "record_details",
-                point=point_name or NO_VALUE,
-                operator=operator_name or NO_VALUE,
+                point=movement.point.name if movement.point else NO_VALUE,
+                operator=movement.operator.name if movement.operator else NO_VALUE,
                 identification=self._translate(f"identification_{movement.ident_method}"),
             ),
-            status_note=self._build_status_note(movement, resolver_name),
+            status_note=self._build_status_note(movement),
             lines=self._build_table(
                 ["item", "sku", "size", "short_qty", "certificate", "direction"],
                 [self._build_line(line) for line in movement.lines],
@@ -131,10 +122,11 @@ class RecordWording:
             missing_signature_note=self._translate("record_no_signature"),
         )
 
-    def _build_status_note(self, movement: Movement, resolver_name: str | None) -> str | None:
+    def _build_status_note(self, movement: Movement) -> str | None:
         if movement.status == MovementStatus.APPLIED:
             return None
         resolved_at = movement.resolved_at and self._format_time(movement.resolved_at)
+        resolver_name = movement.resolver and movement.resolver.name
         note = self._translate(f"record_{movement.status}", time=resolved_at, name=resolver_name)
         return _join_parts(note, movement.resolution_reason)
 
@@ -159,7 +151,7 @@ class RecordWording:
         return translate(f"reports.{key}", self._language, **values)
 
     def _format_size(self, size: str) -> str:
-        return self._translate("one_size") if size == ONE_SIZE else size
+        return translate_size(size, self._language)
 
     def _format_date(self, instant: datetime) -> str:
         return format_date(instant.astimezone(self._time_zone), "d MMM y", self._locale)

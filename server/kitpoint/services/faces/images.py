@@ -9,9 +9,9 @@ from PIL import Image, ImageOps
 from kitpoint.errors import UnprocessableError
 from kitpoint.services.faces.encoder import decode_photo
 from kitpoint.services.media import IMAGE_DECODING_ERRORS, InvalidImageError, open_image
+from kitpoint.services.signatures import find_stroke_box, flatten_signature
 
 REFERENCE_PHOTO_SIZE = (320, 320)
-MAX_SIGNATURE_SIZE = (1000, 1000)
 
 
 def read_photo(data: bytes) -> Image.Image:
@@ -30,14 +30,10 @@ def encode_reference_photo(portrait: Image.Image) -> bytes:
 def encode_signature(data: bytes) -> bytes:
     """Return the signature as a greyscale PNG on white, or refuse an image without strokes."""
     try:
-        strokes = open_image(data).convert("LA")
+        signature = flatten_signature(open_image(data))
     except IMAGE_DECODING_ERRORS:
         raise InvalidImageError from None
-    strokes.thumbnail(MAX_SIGNATURE_SIZE)
-    signature = Image.new("L", strokes.size, "white")
-    signature.paste(strokes, mask=strokes)
-    darkest, lightest = signature.getextrema()
-    if darkest == lightest:
+    if find_stroke_box(signature) is None:
         raise UnprocessableError("blank_signature", "consentSignature has no strokes.")
     return _encode_image(signature, "PNG")
 

@@ -93,7 +93,7 @@ def delete_template(employee_id: UUID) -> None:
 
 
 def _log_change(employee_id: UUID) -> None:
-    # Writers take turns until they commit, so ids are in commit order and no cache skips one.
+    # Writers are serialised until they commit, so ids are in commit order and no cache skips one.
     # This lock mode does not block readers.
     db.session.execute(text("LOCK TABLE face_template_changes IN EXCLUSIVE MODE"))
     db.session.execute(insert(FaceTemplateChange).values(employee_id=employee_id))

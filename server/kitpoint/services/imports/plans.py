@@ -17,6 +17,7 @@ from kitpoint.schemas.imports import ImportAction
 from kitpoint.services.imports.cells import clean_cell
 from kitpoint.services.imports.columns import ImportColumn
 from kitpoint.services.imports.reader import ParsedFile
+from kitpoint.services.records import assign_values
 
 
 @dataclass(frozen=True)
@@ -80,11 +81,7 @@ def write_updates(
     )
     records: Sequence[Any] = db.session.scalars(statement).all()
     for record in records:
-        for name, value in changes_by_id[record.id].items():
-            if name == "active":
-                record.set_active(value)
-            else:
-                setattr(record, name, value)
+        assign_values(record, changes_by_id[record.id])
 
 
 def _is_same(imported: object, stored: object) -> bool:

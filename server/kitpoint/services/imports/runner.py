@@ -4,9 +4,6 @@ from collections import Counter
 from collections.abc import Iterator, Sequence
 from heapq import nsmallest
 
-from sqlalchemy import func, select
-
-from kitpoint.extensions import db
 from kitpoint.models.operator import Operator
 from kitpoint.models.organisation import Language
 from kitpoint.schemas.imports import ImportAction, ImportErrorResponse, ImportKind, ImportReport
@@ -15,6 +12,7 @@ from kitpoint.services.imports import catalog, employees, stock
 from kitpoint.services.imports.plans import PlannedRow
 from kitpoint.services.imports.problems import ImportProblem, ImportProblemError
 from kitpoint.services.imports.reader import ParsedFile, parse_file
+from kitpoint.services.locks import lock_name
 from kitpoint.services.spreadsheets.table import Column, Table
 from kitpoint.services.spreadsheets.xlsx_writer import stream_xlsx
 
@@ -37,7 +35,7 @@ def import_file(
         parsed = parse_file(data, importer.columns)
         if not dry_run:
             # A concurrent import of the same file then finds the rows and does not insert them.
-            db.session.execute(select(func.pg_advisory_xact_lock(func.hashtext(f"import:{kind}"))))
+            lock_name(f"import:{kind}")
         rows = importer.build_plan(parsed)
     except ImportProblemError as error:
         return _build_report([], [error.problem])

@@ -3,7 +3,7 @@
 import re
 
 from kitpoint.models.item import ONE_SIZE, Item
-from kitpoint.schemas.catalog import MAX_SIZE_COUNT
+from kitpoint.schemas.catalog import MAX_SIZE_COUNT, normalise_sizes
 from kitpoint.services.imports.cells import build_word_key, parse_code
 from kitpoint.services.imports.problems import CellError
 
@@ -24,7 +24,7 @@ def parse_sizes(text: str) -> list[str]:
     sizes = [parse_size(part.strip()) for part in _split_sizes(text) if part.strip()]
     if len(sizes) > MAX_SIZE_COUNT:
         raise CellError("too_many_sizes", f"must list at most {MAX_SIZE_COUNT}", MAX_SIZE_COUNT)
-    return list({size.casefold(): size for size in sizes}.values()) or [ONE_SIZE]
+    return normalise_sizes(sizes)
 
 
 def find_size(item: Item, text: str) -> str | None:

@@ -11,6 +11,7 @@ from kitpoint.extensions import db
 from kitpoint.models.item import Item
 from kitpoint.models.point import Point
 from kitpoint.models.stock import Stock
+from kitpoint.schemas.base import MAX_COUNT
 from kitpoint.schemas.imports import ImportAction
 from kitpoint.services.imports import headers
 from kitpoint.services.imports.catalog import index_items
@@ -23,9 +24,7 @@ from kitpoint.services.imports.sizes import find_size, parse_size
 from kitpoint.services.stock.entries import record_counts
 from kitpoint.services.stock.ledger import StockKey
 
-MAX_QTY = 1_000_000
-
-parse_qty = partial(parse_whole_number, minimum=0, maximum=MAX_QTY)
+parse_qty = partial(parse_whole_number, minimum=0, maximum=MAX_COUNT)
 
 SIZE_COLUMN = ImportColumn("size", parse_size, headers.SIZE)
 COLUMNS = [

@@ -22,9 +22,9 @@ def store_movement_media(caller: Caller, movement_id: UUID, media_id: UUID, cont
     """Store a file that the movement announced. The same bytes may be sent again."""
     # The employee's lock is held until the commit, so an erasure cannot miss this file.
     movement, _employee = lock_movement(movement_id)
-    require_own_movement(caller, movement)
     if movement.is_employee_deleted:
         return
+    require_own_movement(caller, movement)
     media = db.session.get(MovementMedia, (movement_id, media_id))
     if media is None:
         raise NotFoundError("Media")

@@ -2,8 +2,8 @@ from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from zoneinfo import ZoneInfo
 
-from kitpoint.clock import get_current_time, get_day_end, get_day_start, get_local_date
-from kitpoint.services.organisation import get_time_zone
+from kitpoint.clock import get_day_end, get_day_start
+from kitpoint.services.organisation import get_time_zone, get_today
 
 DUE_SOON_DAYS = 14
 RECENT_PERIOD_DAYS = 7
@@ -35,5 +35,4 @@ class ReportCalendar:
 
 
 def get_report_calendar() -> ReportCalendar:
-    time_zone = get_time_zone()
-    return ReportCalendar(get_local_date(get_current_time(), time_zone), time_zone)
+    return ReportCalendar(get_today(), get_time_zone())

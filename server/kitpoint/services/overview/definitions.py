@@ -5,7 +5,7 @@
 
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, and_, exists, func, or_, select
+from sqlalchemy import Select, SQLColumnExpression, and_, exists, func, or_, select
 
 from kitpoint.models.assignment import Assignment, AssignmentStatus
 from kitpoint.models.employee import Employee
@@ -17,7 +17,6 @@ from kitpoint.services.search import build_search_filter
 
 type AnySelect = Select[*tuple[Any, ...]]
 
-IS_HELD = Assignment.status == AssignmentStatus.ACTIVE
 
 # An inactive item cannot be issued, so its requirements are suspended.
 REQUIREMENT_APPLIES = and_(
@@ -28,16 +27,18 @@ REQUIREMENT_APPLIES = and_(
 
 # A consumable that is not required is used up, not replaced.
 NEEDS_REPLACEMENT = and_(
-    IS_HELD,
+    Assignment.is_active,
     Employee.active,
     or_(Item.requires_return, exists().where(REQUIREMENT_APPLIES).correlate(Employee, Item)),
 )
 
 
-def build_scope_condition(scope: AssignmentScope, calendar: ReportCalendar) -> ColumnElement[bool]:
+def build_scope_condition(
+    scope: AssignmentScope, calendar: ReportCalendar
+) -> SQLColumnExpression[bool]:
     match scope:
         case AssignmentScope.HELD:
-            return IS_HELD
+            return Assignment.is_active
         case AssignmentScope.OVERDUE:
             return and_(NEEDS_REPLACEMENT, Assignment.due_at < calendar.today_start)
         case AssignmentScope.DUE_SOON:
@@ -47,7 +48,7 @@ def build_scope_condition(scope: AssignmentScope, calendar: ReportCalendar) -> C
                 Assignment.due_at < calendar.due_soon_end,
             )
         case AssignmentScope.OUTSTANDING:
-            return and_(IS_HELD, ~Employee.active, Item.requires_return)
+            return and_(Assignment.is_active, ~Employee.active, Item.requires_return)
         case AssignmentScope.RECENTLY_ISSUED:
             return and_(
                 Assignment.status != AssignmentStatus.REVERSED,
@@ -83,7 +84,11 @@ def select_unmet_requirements(calendar: ReportCalendar, *columns: Any) -> AnySel
         .join(Employee, and_(REQUIREMENT_APPLIES, Employee.active))
         .outerjoin(
             Assignment,
-            and_(Assignment.employee_id == Employee.id, Assignment.item_id == Item.id, IS_HELD),
+            and_(
+                Assignment.employee_id == Employee.id,
+                Assignment.item_id == Item.id,
+                Assignment.is_active,
+            ),
         )
         .group_by(Employee.id, Item.id, Requirement.id)
         .having(func.coalesce(in_date_qty, 0) < Requirement.qty)

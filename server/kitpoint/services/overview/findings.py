@@ -34,6 +34,7 @@ from kitpoint.models.overview import (
 )
 from kitpoint.models.requirement import Requirement
 from kitpoint.schemas.overview import AssignmentFilters, AssignmentScope
+from kitpoint.services.locks import lock_name
 from kitpoint.services.overview.calendar import ReportCalendar, get_report_calendar
 from kitpoint.services.overview.definitions import (
     AnySelect,
@@ -51,7 +52,7 @@ type EmployeeIds = Collection[UUID | None] | None
 
 def refresh_findings() -> ReportCalendar:
     """Bring the findings up to date, and return the calendar for which they hold."""
-    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended("overview", 0))))
+    lock_name("overview")
     calendar = get_report_calendar()
     employee_ids = _take_invalidations()
     is_new_day = _store_day(calendar)

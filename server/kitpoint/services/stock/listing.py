@@ -17,6 +17,9 @@ from kitpoint.services.callers import Caller
 from kitpoint.services.paging import PageResult, paginate_rows
 from kitpoint.services.search import build_search_filter
 
+# Nothing is issued of an inactive item or at an inactive point, so neither needs restocking.
+NEEDS_RESTOCKING = Stock.is_low & Item.active & Point.active
+
 
 def build_stock_conditions(filters: StockFilters) -> list[ColumnElement[bool]]:
     """Return the conditions of `filters`, for a statement that joins Stock, Item and Point."""
@@ -24,7 +27,7 @@ def build_stock_conditions(filters: StockFilters) -> list[ColumnElement[bool]]:
     if filters.point_id:
         conditions.append(Point.id == filters.point_id)
     if filters.only_low:
-        conditions.append(Stock.is_low & Item.active)
+        conditions.append(NEEDS_RESTOCKING)
     return conditions
 
 
@@ -78,7 +81,7 @@ def select_levels(keys: Subquery) -> Select[*tuple[Any, ...]]:
             func.coalesce(Stock.qty, 0).label("qty"),
             Stock.minimum_qty,
             Stock.counted_at,
-            (Stock.is_low & Item.active).label("is_low"),
+            NEEDS_RESTOCKING.label("is_low"),
         )
         .join_from(keys, Point, Point.id == keys.c.point_id)
         .join(Item, Item.id == keys.c.item_id)
