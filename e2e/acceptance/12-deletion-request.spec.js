@@ -86,7 +86,7 @@ test('12. Deletion request', async ({page, admin}) => {
   const downloadPromise = page.waitForEvent('download');
   await pressButton(page, /PDF/);
   expect((await downloadPromise).suggestedFilename()).toMatch(/\.pdf$/);
-  await pressButton(page, 'Delete for good');
+  await pressButton(page, 'Delete permanently');
   await expect(page.getByText('No open requests')).toBeVisible();
   await pressButton(page, 'Back');
   await openTab(page, 'History');

@@ -42,7 +42,7 @@ test('a new requirement shows who lacks the item', async ({page}) => {
 });
 
 test('an export reaches the share sheet', async ({page}) => {
-  await pressButton(page, /^Exports,/);
+  await pressButton(page, /^Export,/);
   await page.getByRole('radio', {name: /^Employees/}).click();
   await page.getByRole('radio', {name: /^CSV/}).click();
 

@@ -149,7 +149,7 @@ test('the stock of a point', async ({page}) => {
   await captureState(page, 'admin-stock/minimum');
   await pressButton(page, 'Save');
   await pressButton(page, 'Back');
-  await chooseOption(page, 'All items');
+  await chooseOption(page, 'All');
   await captureTwoPanes(page, 'admin-stock/levels', /Cut gloves.*Size M/);
 });
 

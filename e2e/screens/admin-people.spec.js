@@ -110,7 +110,7 @@ test('employee', async ({page}) => {
   await page.getByRole('button', {name: 'Delete personal data'}).hover();
   await captureState(page, 'people/employee-history');
 
-  await pressButton(page, 'Deactivate');
+  await pressButton(page, 'Deactivate employee');
   await captureState(page, 'people/employee-deactivate');
   await pressButton(page.getByRole('dialog'), 'Deactivate');
   await waitForText(page, /Will be erased on/);
@@ -126,7 +126,7 @@ test('employee', async ({page}) => {
   await pressButton(page.getByRole('dialog'), 'Close without return');
 
   await pressButton(page, 'Delete personal data');
-  await pressButton(page, 'Delete for good');
+  await pressButton(page, 'Delete permanently');
   await waitForText(page, /Data deleted on/);
   await captureState(page, 'people/employee-deleted');
 });
@@ -136,7 +136,7 @@ test('face enrolment', async ({page, admin}) => {
   await openEmployee(page, LONG_NAME);
   await captureScreen(page, 'people/employee-long-name');
   await pressButton(page, 'Enrol face');
-  await waitForText(page, 'Consent to face recognition');
+  await waitForText(page, 'Consent to face matching');
   await captureScreen(page, 'people/enrolment-consent');
 
   await pressButton(page, 'I agree');
@@ -185,7 +185,7 @@ test('data requests', async ({page, admin}) => {
   await waitForText(page, 'No open requests');
   await captureState(page, 'people/data-requests-empty');
 
-  await pressButton(page, 'Record a request');
+  await page.getByRole('button', {name: 'Record a request'}).last().click();
   await pressButton(page, /^Employee/);
   await page.getByRole('dialog').getByRole('searchbox').fill('Marta');
   await page.getByRole('radio', {name: /Marta Silva/}).click();
@@ -198,7 +198,7 @@ test('data requests', async ({page, admin}) => {
 
   await page.getByRole('button', {name: 'Fulfil'}).first().click();
   await captureScreen(page, 'people/data-request-erasure');
-  await pressButton(page, 'Delete for good');
+  await pressButton(page, 'Delete permanently');
   await page.getByRole('radio', {name: 'Done'}).click();
   await waitForText(page, 'Deleted employee');
   await captureState(page, 'people/data-requests-done');

@@ -53,6 +53,8 @@ test.describe('on the demo site', () => {
     await openAdminMenu(page, admin);
     await expect(page.getByText(/fully equipped/)).toBeVisible();
     await captureScreen(page, 'admin/menu');
+    await page.getByRole('button', {name: /^Organisation,/}).hover();
+    await captureState(page, 'admin/menu-end');
     await pressButton(page, /^Import,/);
     await captureState(page, 'admin/menu-import');
   });

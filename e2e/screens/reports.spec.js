@@ -43,7 +43,7 @@ test.describe('on the demo site', () => {
     ['due-soon', /^Due in 14 days:/, /\d+ \w{3}$/],
     ['low-stock', /^Low stock:/, /minimum \d+/],
     ['issued', /^Items issued/, /\d\d:\d\d$/],
-    ['inactive', /^Still to hand back/, /Badge \d+/],
+    ['inactive', /^Outstanding returns/, /Badge \d+/],
   ];
   for (const [name, figureName, rowText] of FIGURE_LISTS) {
     test(`${name} list`, async ({page, admin}) => {
@@ -150,8 +150,9 @@ test.describe('on a new site', () => {
     await captureState(page, 'reports/overview-empty');
     for (const [name, figureName, emptyTitle] of [
       ['overdue', /^Overdue:/, 'Nothing is overdue'],
+      ['due-soon', /^Due in 14 days:/, 'Nothing is due soon'],
       ['low-stock', /^Low stock:/, 'Nothing is running low'],
-      ['inactive', /^Still to hand back/, 'Nothing is outstanding'],
+      ['inactive', /^Outstanding returns/, 'Nothing is outstanding'],
     ]) {
       await pressButton(page, figureName);
       await expect(page.getByText(emptyTitle)).toBeVisible();
@@ -165,7 +166,7 @@ test.describe('on a new site', () => {
     await openTile(page, 'Required equipment');
     await expect(page.getByText('No departments yet')).toBeVisible();
     await captureState(page, 'reports/departments-empty');
-    await pressButton(page, 'Add department');
+    await page.getByRole('button', {name: 'Add department'}).last().click();
     await pressButton(page, 'Save');
     await expect(page.getByText('Add at least one')).toBeVisible();
     await captureScreen(page, 'reports/requirements-new', {hasForm: true});

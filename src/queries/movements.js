@@ -24,10 +24,11 @@ export function useServerMediaUri(movementId, mediaId) {
   return useServerImage(`/movements/${movementId}/media/${mediaId}`);
 }
 
-export function useReviewMovements() {
+export function useReviewMovements({q}) {
   return usePagedList({
     queryKey: ['movements', 'review'],
     path: '/movements/review',
+    query: {q},
   });
 }
 

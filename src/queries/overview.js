@@ -11,11 +11,11 @@ export function useOverview({pointId = null} = {}) {
   });
 }
 
-export function useUnequippedEmployees({department, q}) {
+export function useUnequippedEmployees({department, employeeId, q}) {
   return usePagedList({
     queryKey: ['overview', 'unequippedEmployees'],
     path: '/overview/unequipped-employees',
-    query: {department, q},
+    query: {department, employeeId, q},
   });
 }
 

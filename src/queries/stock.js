@@ -19,11 +19,11 @@ export function useStockLevel({pointId, itemId, size}) {
   });
 }
 
-export function useStockEntries({pointId, itemId, size}) {
+export function useStockEntries({pointId, itemId, size, q}) {
   return usePagedList({
     queryKey: ['stock', 'entries'],
     path: '/stock/entries',
-    query: {pointId, itemId, size},
+    query: {pointId, itemId, size, q},
   });
 }
 

@@ -24,6 +24,7 @@ export function openEmployeeList(employees, handlers, options) {
       ...serveRecords('employees', employees),
       'GET /employees/{id}/assignments': () => buildPage([]),
       'GET /employees/{id}/photo': replyWithImage,
+      'GET /overview/unequipped-employees': () => buildPage([]),
       'GET /movements': () => buildPage([]),
       ...handlers,
     },

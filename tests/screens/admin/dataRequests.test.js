@@ -54,7 +54,7 @@ test('a fulfilled request leaves the open list', async () => {
   await pressButton('Fulfil');
   server.on('GET /deletion-requests', () => buildPage([]));
 
-  await pressButton('Delete for good');
+  await pressButton('Delete permanently');
 
   expect(await screen.findByText('No open requests')).toBeOnTheScreen();
   expect(server.getRequests(ERASE_ROUTE)).toMatchObject([
@@ -66,8 +66,10 @@ test('a failed erasure says so and can be tried again', async () => {
   await openRequests({[ERASE_ROUTE]: failConnection});
   await pressButton('Fulfil');
 
-  await pressButton('Delete for good');
+  await pressButton('Delete permanently');
 
   expect(await screen.findByText(/No connection/)).toBeOnTheScreen();
-  expect(screen.getByRole('button', {name: 'Delete for good'})).toBeEnabled();
+  expect(
+    screen.getByRole('button', {name: 'Delete permanently'}),
+  ).toBeEnabled();
 });

@@ -45,7 +45,7 @@ describe('the list', () => {
   test('asks the server for active employees without a face', async () => {
     const {server} = await openEmployeeList([MARTA]);
 
-    await press('radio', 'No face');
+    await press('radio', 'Not enrolled');
 
     await waitFor(() =>
       expect(server.getRequests('GET /employees').at(-1).query).toMatchObject({
@@ -129,10 +129,22 @@ describe('an employee’s page', () => {
     );
   });
 
+  test('names the required items that they do not hold', async () => {
+    const gap = {itemName: 'Ear defenders', heldQty: 0, requiredQty: 1};
+    await openEmployee(MARTA, {
+      'GET /overview/unequipped-employees': () =>
+        buildPage([{id: MARTA.id, gaps: [gap]}]),
+    });
+
+    expect(
+      await screen.findByText('Required, not held: Ear defenders'),
+    ).toBeOnTheScreen();
+  });
+
   test('counts only returnable items as outstanding before deactivation', async () => {
     await openEmployee(MARTA, EQUIPMENT_HANDLERS);
 
-    await pressButton('Deactivate');
+    await pressButton('Deactivate employee');
 
     expect(
       await screen.findByText(/^1 item has not come back/),
@@ -142,11 +154,11 @@ describe('an employee’s page', () => {
   test('offers reactivation after deactivation', async () => {
     await openEmployee(MARTA);
 
-    await pressButton('Deactivate');
+    await pressButton('Deactivate employee');
     await confirmSheet('Deactivate');
 
     expect(
-      await screen.findByRole('button', {name: 'Reactivate'}),
+      await screen.findByRole('button', {name: 'Reactivate employee'}),
     ).toBeOnTheScreen();
   });
 

@@ -7,7 +7,7 @@ import {renderScreen} from '../../support/renderApp';
 import {stubDownloads} from '../../support/reports';
 
 test('the chosen export is shared in the chosen format', async () => {
-  const {platform} = await openAdminTile('Exports');
+  const {platform} = await openAdminTile('Export');
   stubDownloads(platform);
 
   await press('radio', /^Stock/);
@@ -22,7 +22,7 @@ test('the chosen export is shared in the chosen format', async () => {
 });
 
 test('an export takes only the filters of its own kind', async () => {
-  const {platform} = await openAdminTile('Exports', {
+  const {platform} = await openAdminTile('Export', {
     'GET /points': () => buildPage([{id: 'dock', name: 'Dock'}]),
   });
   const listDownloads = stubDownloads(platform);
@@ -43,7 +43,7 @@ test('an export takes only the filters of its own kind', async () => {
 });
 
 test('a failed download is shown and nothing is shared', async () => {
-  const {platform} = await openAdminTile('Exports');
+  const {platform} = await openAdminTile('Export');
   stubDownloads(platform, 500);
 
   await pressButton('Share file');

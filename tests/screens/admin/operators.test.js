@@ -48,8 +48,8 @@ test('disabling the last administrator is explained', async () => {
   });
   await pressButton(/Dana Reyes/);
 
-  await pressButton('Disable account');
-  await pressButton('Disable');
+  await pressButton('Deactivate account');
+  await pressButton('Deactivate');
 
   expect(await screen.findByText(/only administrator/)).toBeOnTheScreen();
 });

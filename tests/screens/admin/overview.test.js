@@ -121,7 +121,7 @@ test('inactive employees are listed with what they still hold', async () => {
       buildPage([{...EMPLOYEE, assignments: [ASSIGNMENT]}]),
   });
 
-  await pressButton(/Still to hand back/);
+  await pressButton(/Outstanding returns/);
 
   expect(await screen.findByText('2 × Cut gloves M')).toBeOnTheScreen();
 });

@@ -26,6 +26,17 @@ async function openPoint() {
   return app;
 }
 
+test('the list leads to the items that are running low', async () => {
+  await openAdminTile('Points', {
+    ...serveRecords('points', [point]),
+    ...serveRecords('stock', []),
+  });
+
+  await pressButton(/2 items are running low/);
+
+  expect(await screen.findByText('Low stock')).toBeOnTheScreen();
+});
+
 test('an added point appears in the list', async () => {
   await openPoints();
   await pressButton('Add point');

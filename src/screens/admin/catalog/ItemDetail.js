@@ -60,7 +60,7 @@ function ItemForm({item}) {
 
   return (
     <FormScreen
-      title={item ? t('catalog.edit') : t('catalog.new')}
+      title={item ? t('catalog.edit') : t('lists.catalog.add')}
       {...formProps}>
       {({values}) => (
         <>

@@ -20,6 +20,7 @@ export function DataRequestsScreen() {
   });
   const addAction = {
     label: t('requests.add'),
+    icon: 'plus',
     onPress: () => setIsAdding(true),
   };
 
@@ -48,6 +49,7 @@ export function DataRequestsScreen() {
           icon: 'shield-check-outline',
           title: t(`requests.emptyTitles.${status}`),
           message: t('requests.emptyMessage'),
+          action: addAction,
         }}
       />
       <NewRequestSheet visible={isAdding} onClose={() => setIsAdding(false)} />

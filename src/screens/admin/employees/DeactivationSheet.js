@@ -37,7 +37,7 @@ export function DeactivationSheet({employee, visible, onClose}) {
           ? t('deactivation.messageWithFace')
           : t('deactivation.message')
       }
-      confirmLabel={t('deactivation.deactivate')}
+      confirmLabel={t('deactivation.confirm')}
       onConfirm={deactivateEmployee}
       onClose={onClose}>
       {outstanding.length > 0 && (

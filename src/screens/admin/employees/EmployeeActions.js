@@ -6,7 +6,6 @@ import {
   SectionHeader,
   useToast,
 } from '../../../components';
-import {EquipmentRecordButton} from '../../../components/buttons/EquipmentRecordButton';
 import {useUpdateEmployee} from '../../../queries/employees';
 import {ErasureSheet} from '../dataRequests/ErasureSheet';
 import {DeactivationSheet} from './DeactivationSheet';
@@ -40,7 +39,6 @@ export function EmployeeActions({employee}) {
   return (
     <>
       <SectionHeader title={t('detail.manage')} />
-      <EquipmentRecordButton employee={employee} />
       <Button
         variant="secondary"
         loading={updateEmployee.isPending}

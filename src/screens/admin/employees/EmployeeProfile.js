@@ -10,6 +10,7 @@ import {
   StatusPill,
   Text,
 } from '../../../components';
+import {EquipmentRecordButton} from '../../../components/buttons/EquipmentRecordButton';
 import {useFormat} from '../../../formatting';
 import {useReferencePhoto} from '../../../queries/employees';
 
@@ -39,6 +40,7 @@ export function EmployeeProfile({employee}) {
             <StatusPill {...status} />
           </Column>
         </Row>
+        <EquipmentRecordButton employee={employee} />
       </Card>
       {employee.deletionRequestedAt && (
         <Banner

@@ -11,9 +11,9 @@ import {
   useDetailSelection,
   useSearch,
 } from '../../../components';
-import {ExportSheet} from '../../../components/sheets/ExportSheet';
 import {useFormat} from '../../../formatting';
 import {useCreateEmployee, useEmployees} from '../../../queries/employees';
+import {ExportButton} from '../exports/ExportButton';
 import {EmployeeDetail} from './EmployeeDetail';
 import {EmployeeFormSheet} from './EmployeeFormSheet';
 
@@ -29,12 +29,16 @@ export function EmployeesScreen({navigation}) {
   const search = useSearch();
   const selection = useDetailSelection('AdminEmployee', 'employeeId');
   const [filterName, setFilterName] = useState('all');
-  const [openSheet, setOpenSheet] = useState(null);
+  const [isAdding, setIsAdding] = useState(false);
   const filters = {q: search.term, ...FILTERS[filterName]};
   const employees = useEmployees(filters);
   const createEmployee = useCreateEmployee();
 
-  const closeSheet = () => setOpenSheet(null);
+  const addAction = {
+    label: t('list.add'),
+    icon: 'plus',
+    onPress: () => setIsAdding(true),
+  };
   const importAction = {
     label: t('list.import'),
     icon: 'file-upload-outline',
@@ -54,15 +58,10 @@ export function EmployeesScreen({navigation}) {
       headerAction={
         <>
           <IconButton variant="outlined" {...importAction} />
-          <IconButton
-            variant="outlined"
-            icon="tray-arrow-down"
-            label={t('list.export')}
-            onPress={() => setOpenSheet('export')}
-          />
+          <ExportButton kind="employees" filters={filters} />
         </>
       }
-      addAction={{label: t('list.add'), onPress: () => setOpenSheet('add')}}
+      addAction={addAction}
       filters={
         <ChipGroup
           scroll
@@ -81,7 +80,8 @@ export function EmployeesScreen({navigation}) {
         icon: 'account-hard-hat-outline',
         title: t('list.emptyTitle'),
         message: t('list.emptyMessage'),
-        action: importAction,
+        action: addAction,
+        secondaryAction: importAction,
       }}
       renderRow={employee => (
         <EmployeeListRow
@@ -105,16 +105,10 @@ export function EmployeesScreen({navigation}) {
         }}
       />
       <EmployeeFormSheet
-        visible={openSheet === 'add'}
+        visible={isAdding}
         title={t('list.add')}
         onSubmit={addEmployee}
-        onClose={closeSheet}
-      />
-      <ExportSheet
-        visible={openSheet === 'export'}
-        kind="employees"
-        filters={filters}
-        onClose={closeSheet}
+        onClose={() => setIsAdding(false)}
       />
     </>
   );
@@ -140,7 +134,7 @@ function EmployeeListRow({employee, ...rowProps}) {
   );
   return (
     <ListRow
-      chevron
+      chevron={!status}
       leading={<Avatar name={employee.name} />}
       title={employee.name}
       subtitle={format.formatEmployeeSummary(employee)}

@@ -15,6 +15,7 @@ import {
   useEmployeeAssignments,
 } from '../../../queries/assignments';
 import {spacing} from '../../../theme';
+import {MissingEquipmentBanner} from './MissingEquipmentBanner';
 import {SectionContent} from './SectionContent';
 
 export function HeldEquipment({employee}) {
@@ -38,6 +39,7 @@ export function HeldEquipment({employee}) {
   return (
     <>
       <SectionHeader title={t('equipment.title')} />
+      <MissingEquipmentBanner employeeId={employee.id} />
       {outstandingCount > 0 && (
         <Banner
           message={t('equipment.outstanding', {count: outstandingCount})}

@@ -18,7 +18,7 @@ const KIND_APPEARANCES = {
   movements: {icon: 'swap-horizontal', tone: 'primary'},
   assignments: {icon: 'hard-hat', tone: 'success'},
   stock: {icon: 'package-variant-closed', tone: 'exchange'},
-  employees: {icon: 'account-group-outline', tone: 'warning'},
+  employees: {icon: 'account-hard-hat', tone: 'warning'},
 };
 
 export function ExportsScreen({route}) {

@@ -5,10 +5,8 @@ import {
   Banner,
   BottomSheet,
   CardList,
-  Grid,
   IconBadge,
   ListRow,
-  MenuTile,
   Screen,
 } from '../../../components';
 import {getNextSetupStep} from '../../../domain/siteStatus';
@@ -16,8 +14,8 @@ import {getErrorMessage} from '../../../formatting';
 import {useReviewCount} from '../../../queries/movements';
 import {useSiteCounts} from '../../../queries/organisation';
 import {useOverview} from '../../../queries/overview';
-import {useIsWide} from '../../../theme';
-import {useMenuTiles} from './useMenuTiles';
+import {MenuSections} from './MenuSections';
+import {useMenuEntries} from './useMenuEntries';
 
 const SETUP_ROUTE_NAMES = {
   points: 'AdminPoints',
@@ -32,9 +30,8 @@ const IMPORT_ICONS = {
 
 export function AdminMenuScreen({navigation}) {
   const {t} = useTranslation('admin');
-  const isWide = useIsWide();
   const {figures, error, refetchFigures} = useMenuFigures();
-  const tiles = useMenuTiles(figures);
+  const entries = useMenuEntries(figures);
   const [isImportOpen, setIsImportOpen] = useState(false);
   const setupStep = figures.counts && getNextSetupStep(figures.counts);
 
@@ -71,15 +68,7 @@ export function AdminMenuScreen({navigation}) {
           onPress={() => openRoute(SETUP_ROUTE_NAMES[setupStep])}
         />
       )}
-      <Grid columns={isWide ? 4 : 2}>
-        {tiles.map(({routeName, ...tile}) => (
-          <MenuTile
-            key={routeName}
-            {...tile}
-            onPress={() => openRoute(routeName)}
-          />
-        ))}
-      </Grid>
+      <MenuSections entries={entries} onOpen={openRoute} />
       <BottomSheet
         visible={isImportOpen}
         title={t('menu.importQuestion')}

@@ -1,6 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Chip, ChipScroller, FilterSelect, useSearch} from '../../../components';
+import {
+  Chip,
+  ChipScroller,
+  DateRangeFilter,
+  FilterSelect,
+  useSearch,
+} from '../../../components';
 import {useCatalog} from '../../../queries/catalog';
 import {useEmployees} from '../../../queries/employees';
 import {usePoints} from '../../../queries/points';
@@ -36,6 +42,10 @@ export function MovementFilters({filters, onChange}) {
           onPress={() => onChange(NO_FILTERS)}
         />
       )}
+      <DateRangeFilter
+        value={{from: filters.from ?? null, to: filters.to ?? null}}
+        onChange={onChange}
+      />
       <OptionFilter
         {...shared}
         name="type"

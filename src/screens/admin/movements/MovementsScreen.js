@@ -2,16 +2,14 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   Banner,
-  Button,
-  DateRangeFilter,
   ListScreen,
   TwoPane,
   useDetailSelection,
   useSearch,
 } from '../../../components';
-import {ExportSheet} from '../../../components/sheets/ExportSheet';
 import {useFormat} from '../../../formatting';
 import {useMovements, useReviewCount} from '../../../queries/movements';
+import {ExportButton} from '../exports/ExportButton';
 import {AdminMovementRow} from './AdminMovementRow';
 import {MovementDetail} from './MovementDetail';
 import {MovementFilters} from './MovementFilters';
@@ -22,7 +20,6 @@ export function MovementsScreen({navigation, route}) {
   const search = useSearch();
   const selection = useDetailSelection('AdminMovement', 'movementId');
   const [filters, setFilters] = useState(route.params?.filters ?? {});
-  const [isExporting, setIsExporting] = useState(false);
   const updateFilters = changes => setFilters({...filters, ...changes});
 
   // The names only label the filter chips.
@@ -36,12 +33,7 @@ export function MovementsScreen({navigation, route}) {
   const list = (
     <ListScreen
       title={t('list.title')}
-      headerAction={
-        <DateRangeFilter
-          value={{from: filters.from ?? null, to: filters.to ?? null}}
-          onChange={updateFilters}
-        />
-      }
+      headerAction={<ExportButton kind="movements" filters={queryFilters} />}
       search={search}
       searchPlaceholder={t('list.search')}
       filters={<MovementFilters filters={filters} onChange={updateFilters} />}
@@ -70,33 +62,15 @@ export function MovementsScreen({navigation, route}) {
           onPress={() => selection.openDetail(movement.id)}
         />
       )}
-      footer={
-        query.items.length > 0 && (
-          <Button
-            variant="secondary"
-            icon="tray-arrow-down"
-            label={t('list.export')}
-            onPress={() => setIsExporting(true)}
-          />
-        )
-      }
     />
   );
 
   return (
-    <>
-      <TwoPane
-        selection={selection}
-        list={list}
-        renderDetail={id => <MovementDetail movementId={id} />}
-        placeholder={{icon: 'swap-horizontal', title: t('list.choose')}}
-      />
-      <ExportSheet
-        visible={isExporting}
-        onClose={() => setIsExporting(false)}
-        kind="movements"
-        filters={queryFilters}
-      />
-    </>
+    <TwoPane
+      selection={selection}
+      list={list}
+      renderDetail={id => <MovementDetail movementId={id} />}
+      placeholder={{icon: 'swap-horizontal', title: t('list.choose')}}
+    />
   );
 }

@@ -6,6 +6,7 @@ import {
   Text,
   TwoPane,
   useDetailSelection,
+  useSearch,
 } from '../../../components';
 import {joinParts, useFormat} from '../../../formatting';
 import {useReviewMovements} from '../../../queries/movements';
@@ -15,11 +16,14 @@ import {getRejectionMessage} from './movementText';
 export function ReviewScreen() {
   const {t} = useTranslation('adminMovements');
   const selection = useDetailSelection('AdminMovement', 'movementId');
-  const query = useReviewMovements();
+  const search = useSearch();
+  const query = useReviewMovements({q: search.term});
 
   const list = (
     <ListScreen
       title={t('review.title')}
+      search={search}
+      searchPlaceholder={t('list.search')}
       header={
         query.items.length > 0 && (
           <Text variant="caption" color="secondary">

@@ -48,7 +48,7 @@ function OperatorForm({operator}) {
 
   return (
     <FormScreen
-      title={operator ? t('operators.edit') : t('operators.new')}
+      title={operator ? t('operators.edit') : t('lists.operators.add')}
       {...formProps}>
       {({values}) => (
         <>

@@ -68,6 +68,7 @@ export function AssignmentsScreen({route}) {
       query={query}
       empty={{
         icon: 'calendar-check-outline',
+        tone: dueAppearance ? 'success' : 'primary',
         title: t(`assignments.${scope}.emptyTitle`),
         message: t(`assignments.${scope}.emptyMessage`),
       }}

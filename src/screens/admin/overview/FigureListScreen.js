@@ -1,7 +1,6 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {IconButton, ListScreen, TwoPane} from '../../../components';
-import {ExportSheet} from '../../../components/sheets/ExportSheet';
+import {ListScreen, TwoPane} from '../../../components';
+import {ExportButton} from '../exports/ExportButton';
 
 /**
  * The list behind an Overview figure. Further props are `ListScreen`'s.
@@ -11,36 +10,12 @@ import {ExportSheet} from '../../../components/sheets/ExportSheet';
  */
 export function FigureListScreen({pane, exported, ...listProps}) {
   const {t} = useTranslation('reports');
-  const [isExportVisible, setIsExportVisible] = useState(false);
-  const canExport = exported && listProps.query.items.length > 0;
-
   const list = (
     <ListScreen
       searchPlaceholder={t('overview.searchEmployees')}
-      headerAction={
-        canExport && (
-          <IconButton
-            icon="tray-arrow-down"
-            variant="outlined"
-            label={t('exports.action')}
-            onPress={() => setIsExportVisible(true)}
-          />
-        )
-      }
+      headerAction={exported && <ExportButton {...exported} />}
       {...listProps}
     />
   );
-
-  return (
-    <>
-      <TwoPane list={list} {...pane} />
-      {exported && (
-        <ExportSheet
-          visible={isExportVisible}
-          onClose={() => setIsExportVisible(false)}
-          {...exported}
-        />
-      )}
-    </>
-  );
+  return <TwoPane list={list} {...pane} />;
 }

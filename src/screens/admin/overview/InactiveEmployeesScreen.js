@@ -30,6 +30,7 @@ export function InactiveEmployeesScreen({route}) {
       query={query}
       empty={{
         icon: 'account-check-outline',
+        tone: 'success',
         title: t('inactiveEmployees.emptyTitle'),
         message: t('inactiveEmployees.emptyMessage'),
       }}

@@ -37,6 +37,7 @@ export function LowStockScreen({route}) {
       getSectionTitle={level => level.pointName}
       empty={{
         icon: 'package-variant-closed-check',
+        tone: 'success',
         title: t('lowStock.emptyTitle'),
         message: t('lowStock.emptyMessage'),
       }}

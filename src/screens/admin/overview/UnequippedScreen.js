@@ -44,6 +44,7 @@ export function UnequippedScreen({route}) {
       query={query}
       empty={{
         icon: 'shield-check',
+        tone: 'success',
         title: t('unequipped.emptyTitle'),
         message: t('unequipped.emptyMessage'),
       }}

@@ -20,7 +20,7 @@ export function NewPointScreen() {
     onSaved: useCloseScreen(),
   });
   return (
-    <FormScreen title={t('points.new')} {...formProps}>
+    <FormScreen title={t('lists.points.add')} {...formProps}>
       <PointFields codeHint={t('points.codeHint')} />
     </FormScreen>
   );

@@ -27,7 +27,7 @@ export function ActivationButton({kind, record, save}) {
     <>
       {record.active ? (
         <Button
-          variant="dangerText"
+          variant="secondary"
           icon="pause-circle-outline"
           label={t(`activation.${kind}.deactivate`)}
           onPress={() => setIsConfirming(true)}

@@ -17,6 +17,7 @@ export function RecordListScreen({
   Row,
   renderDetail,
   headerAction,
+  header,
   emptyAction,
 }) {
   const {t} = useTranslation('admin');
@@ -51,6 +52,7 @@ export function RecordListScreen({
           onChange={setFilter}
         />
       }
+      header={header}
       query={records}
       isFiltered={filter !== 'all'}
       empty={{

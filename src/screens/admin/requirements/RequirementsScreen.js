@@ -44,6 +44,12 @@ export function RequirementsScreen() {
     );
   };
 
+  const addAction = {
+    label: t('requirements.addDepartment'),
+    icon: 'plus',
+    onPress: () => selection.openDetail(NEW_DEPARTMENT),
+  };
+
   return (
     <TwoPane
       selection={selection}
@@ -52,16 +58,14 @@ export function RequirementsScreen() {
           title={t('requirements.title')}
           search={search}
           searchPlaceholder={t('requirements.search')}
-          addAction={{
-            label: t('requirements.addDepartment'),
-            onPress: () => selection.openDetail(NEW_DEPARTMENT),
-          }}
+          addAction={addAction}
           query={query}
           getKey={department => department.name}
           empty={{
             icon: 'shield-outline',
             title: t('requirements.emptyTitle'),
             message: t('requirements.emptyMessage'),
+            action: addAction,
           }}
           renderRow={renderRow}
         />

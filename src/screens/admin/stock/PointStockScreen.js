@@ -1,19 +1,19 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
-  Button,
-  ButtonRow,
   Chip,
   ChipGroup,
+  IconButton,
   ListScreen,
+  Row,
   TwoPane,
   useDetailSelection,
   useSearch,
 } from '../../../components';
-import {ExportSheet} from '../../../components/sheets/ExportSheet';
 import {encodeStockKey} from '../../../domain/stockEntries';
 import {usePoint} from '../../../queries/points';
 import {useStockLevels} from '../../../queries/stock';
+import {ExportButton} from '../exports/ExportButton';
 import {StockLevelDetail} from './StockLevelDetail';
 import {StockLevelRow} from './StockLevelRow';
 
@@ -23,7 +23,6 @@ export function PointStockScreen({navigation, route}) {
   const search = useSearch();
   const selection = useDetailSelection('AdminStockLevel', 'stockKey');
   const [scope, setScope] = useState('all');
-  const [isExporting, setIsExporting] = useState(false);
   const point = usePoint(pointId).data;
   const filters = {pointId, q: search.term, onlyLow: scope === 'low'};
   const query = useStockLevels(filters);
@@ -50,24 +49,35 @@ export function PointStockScreen({navigation, route}) {
     <ListScreen
       title={point?.name ?? t('levels.title')}
       headerAction={
-        <Chip
-          icon="history"
-          label={t('ledger.title')}
-          onPress={() => navigation.navigate('AdminStockLedger', {pointId})}
-        />
+        <>
+          <IconButton
+            variant="outlined"
+            icon="file-upload-outline"
+            label={t('adminImports:titles.stock')}
+            onPress={() => navigation.navigate('AdminImport', {kind: 'stock'})}
+          />
+          <ExportButton kind="stock" filters={filters} />
+        </>
       }
       search={search}
       searchPlaceholder={t('levels.search')}
       filters={
-        <ChipGroup
-          label={t('levels.title')}
-          options={[
-            {value: 'all', label: t('levels.all')},
-            {value: 'low', label: t('levels.low')},
-          ]}
-          value={scope}
-          onChange={setScope}
-        />
+        <Row gap="sm" wrap justify="space-between">
+          <ChipGroup
+            label={t('levels.title')}
+            options={[
+              {value: 'all', label: t('common:all')},
+              {value: 'low', label: t('levels.low')},
+            ]}
+            value={scope}
+            onChange={setScope}
+          />
+          <Chip
+            icon="history"
+            label={t('ledger.title')}
+            onPress={() => navigation.navigate('AdminStockLedger', {pointId})}
+          />
+        </Row>
       }
       query={query}
       getKey={encodeStockKey}
@@ -79,42 +89,18 @@ export function PointStockScreen({navigation, route}) {
           onPress={() => selection.openDetail(encodeStockKey(level))}
         />
       )}
-      footer={
-        <ButtonRow>
-          <Button
-            variant="secondary"
-            icon="file-upload-outline"
-            label={t('levels.import')}
-            onPress={() => navigation.navigate('AdminImport', {kind: 'stock'})}
-          />
-          <Button
-            variant="secondary"
-            icon="tray-arrow-down"
-            label={t('levels.export')}
-            onPress={() => setIsExporting(true)}
-          />
-        </ButtonRow>
-      }
     />
   );
 
   return (
-    <>
-      <TwoPane
-        selection={selection}
-        list={list}
-        renderDetail={stockKey => <StockLevelDetail stockKey={stockKey} />}
-        placeholder={{
-          icon: 'package-variant-closed',
-          title: t('levels.choose'),
-        }}
-      />
-      <ExportSheet
-        visible={isExporting}
-        onClose={() => setIsExporting(false)}
-        kind="stock"
-        filters={filters}
-      />
-    </>
+    <TwoPane
+      selection={selection}
+      list={list}
+      renderDetail={stockKey => <StockLevelDetail stockKey={stockKey} />}
+      placeholder={{
+        icon: 'package-variant-closed',
+        title: t('levels.choose'),
+      }}
+    />
   );
 }

@@ -1,8 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {IconBadge, ListRow, MovementTypeIcon, Text} from '../../../components';
 import {joinParts, useFormat} from '../../../formatting';
+import {useIsLargeText} from '../../../theme';
 import {ENTRY_APPEARANCES} from './entryAppearances';
 
 function getEntryLabel(entry, t) {
@@ -25,7 +26,7 @@ export function StockEntryRow({entry, showsItem = false}) {
   const navigation = useNavigation();
   const {movementId} = entry;
   const label = getEntryLabel(entry, t);
-  const item = joinParts(entry.itemName, format.formatSizeName(entry.size));
+  const item = format.formatMovementLines([{...entry, qty: 1}]);
   const openMovement = () => navigation.push('AdminMovement', {movementId});
   return (
     <ListRow
@@ -52,9 +53,11 @@ export function StockEntryRow({entry, showsItem = false}) {
 function QtyChange({entry: {qtyChange, qtyAfter}}) {
   const {t} = useTranslation('adminStock');
   const format = useFormat();
+  // With large text, ListRow moves its trailing content below the subtitle.
+  const align = useIsLargeText() ? 'flex-start' : 'flex-end';
   const sign = ['−', '', '+'][Math.sign(qtyChange) + 1];
   return (
-    <View style={styles.qtyChange}>
+    <View style={{alignItems: align}}>
       <Text variant="label" color={qtyChange > 0 ? 'success' : 'default'}>
         {sign + format.formatNumber(Math.abs(qtyChange))}
       </Text>
@@ -64,5 +67,3 @@ function QtyChange({entry: {qtyChange, qtyAfter}}) {
     </View>
   );
 }
-
-const styles = StyleSheet.create({qtyChange: {alignItems: 'flex-end'}});

@@ -1,7 +1,9 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {
   Button,
+  Card,
   CardList,
   CategoryIcon,
   Column,
@@ -10,6 +12,7 @@ import {
   ListRow,
   QueryView,
   Screen,
+  Row,
   SectionHeader,
   StatusPill,
   Text,
@@ -45,6 +48,7 @@ export function StockLevelDetail({stockKey}) {
               <Column>
                 <LevelCard level={level} />
                 <EntryButtons level={level} />
+                <MinimumQtyCard level={level} />
                 <SectionHeader title={t('ledger.title')} />
               </Column>
             }
@@ -58,26 +62,42 @@ export function StockLevelDetail({stockKey}) {
 function LevelCard({level}) {
   const {t} = useTranslation('adminStock');
   const format = useFormat();
-  const [isEditingMinimum, setIsEditingMinimum] = useState(false);
   const lastCount = level.countedAt
     ? t('level.countedAt', {date: format.formatDateTime(level.countedAt)})
     : t('level.neverCounted');
   return (
+    <Card>
+      <Row gap="lg">
+        <CategoryIcon category={level.category} size={64} />
+        <Column gap="xs" style={styles.summary}>
+          <Row gap="sm" wrap justify="space-between">
+            <Text variant="title">{t('level.inStock', {qty: level.qty})}</Text>
+            {level.isLow && (
+              <StatusPill
+                tone="warning"
+                icon="alert-outline"
+                label={t('level.low')}
+              />
+            )}
+          </Row>
+          <Text variant="label">
+            {joinParts(format.formatSize(level.size), level.pointName)}
+          </Text>
+          <Text variant="caption" color="secondary">
+            {lastCount}
+          </Text>
+        </Column>
+      </Row>
+    </Card>
+  );
+}
+
+function MinimumQtyCard({level}) {
+  const {t} = useTranslation('adminStock');
+  const [isEditingMinimum, setIsEditingMinimum] = useState(false);
+  return (
     <>
       <CardList>
-        <ListRow
-          leading={<CategoryIcon category={level.category} />}
-          title={joinParts(format.formatSize(level.size), level.pointName)}
-          subtitle={lastCount}
-          trailing={
-            <Text
-              variant="display"
-              color={level.isLow ? 'warning' : 'default'}
-              aria-label={t('level.inStock', {qty: level.qty})}>
-              {format.formatNumber(level.qty)}
-            </Text>
-          }
-        />
         <ListRow
           leading={
             <IconBadge icon="bell-outline" tone="warning" shape="square" />
@@ -87,15 +107,6 @@ function LevelCard({level}) {
             level.minimumQty === null
               ? t('minimum.none')
               : t('minimum.warnsAt', {qty: level.minimumQty})
-          }
-          trailing={
-            level.isLow && (
-              <StatusPill
-                tone="warning"
-                icon="alert-outline"
-                label={t('level.low')}
-              />
-            )
           }
           chevron
           onPress={() => setIsEditingMinimum(true)}
@@ -146,3 +157,5 @@ function EntryButtons({level}) {
     </>
   );
 }
+
+const styles = StyleSheet.create({summary: {flex: 1}});

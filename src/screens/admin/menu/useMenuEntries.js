@@ -3,10 +3,10 @@ import {getEquippedShare} from '../../../domain/compliance';
 import {useFormat} from '../../../formatting';
 
 /**
- * Returns the props of each MenuTile, with the `routeName` that it opens.
- * A figure that has not loaded leaves its tile with a description instead.
+ * Returns the menu's entries: MenuTile's props, the `routeName` to open and an optional `section`.
+ * A figure that has not loaded leaves its entry with a description instead.
  */
-export function useMenuTiles({counts, overview, reviewCount}) {
+export function useMenuEntries({counts, overview, reviewCount}) {
   const {t} = useTranslation('admin');
   const format = useFormat();
 
@@ -18,7 +18,7 @@ export function useMenuTiles({counts, overview, reviewCount}) {
     ? getEquippedShare(overview.fullyEquipped)
     : null;
 
-  const tiles = [
+  const entries = [
     {
       name: 'overview',
       routeName: 'AdminOverview',
@@ -65,9 +65,11 @@ export function useMenuTiles({counts, overview, reviewCount}) {
       routeName: 'AdminMovements',
       icon: 'swap-horizontal',
       accent: 'sky',
+      badge: buildBadge('review', reviewCount, 'error'),
     },
     {
       name: 'review',
+      section: 'compliance',
       routeName: 'AdminReview',
       icon: 'clipboard-alert-outline',
       accent: 'pink',
@@ -76,6 +78,7 @@ export function useMenuTiles({counts, overview, reviewCount}) {
     },
     {
       name: 'requirements',
+      section: 'compliance',
       routeName: 'AdminRequirements',
       icon: 'clipboard-check-outline',
       accent: 'green',
@@ -84,7 +87,7 @@ export function useMenuTiles({counts, overview, reviewCount}) {
       name: 'operators',
       routeName: 'AdminOperators',
       icon: 'account-key-outline',
-      accent: 'purple',
+      accent: 'pink',
       subtitle: formatCount('operators', counts?.activeOperatorCount),
     },
     {
@@ -97,32 +100,36 @@ export function useMenuTiles({counts, overview, reviewCount}) {
     },
     {
       name: 'imports',
+      section: 'data',
       routeName: 'AdminImport',
       icon: 'file-upload-outline',
       accent: 'sky',
     },
     {
       name: 'exports',
+      section: 'data',
       routeName: 'AdminExports',
       icon: 'tray-arrow-down',
       accent: 'yellow',
     },
     {
       name: 'organisation',
+      section: 'data',
       routeName: 'AdminOrganisation',
       icon: 'domain',
       accent: 'orange',
     },
     {
       name: 'auditLog',
+      section: 'compliance',
       routeName: 'AdminAuditLog',
       icon: 'clipboard-text-clock-outline',
       accent: 'grey',
     },
   ];
 
-  return tiles.map(({name, subtitle, ...tile}) => ({
-    ...tile,
+  return entries.map(({name, subtitle, ...entry}) => ({
+    ...entry,
     title: t(`titles.${name}`),
     subtitle: subtitle || t(`menu.descriptions.${name}`),
   }));
