@@ -130,6 +130,12 @@ test('face capture', async ({page, admin}) => {
   await captureAttempt(page, 'Checking…', 'capture-loading');
   await pressButton(page, 'Close');
 
+  await setControls(page, {picture: 'data:,'});
+  await pressButton(page, 'Identify employee');
+  await expect(page.getByText('The camera did not start')).toBeVisible();
+  await captureState(page, 'identification/capture-failed');
+  await pressButton(page, 'Close');
+
   await setControls(page, {cameraPermission: 'denied'});
   await pressButton(page, 'Identify employee');
   await captureState(page, 'identification/capture-denied');
@@ -162,6 +168,10 @@ test('employee equipment', async ({page, admin}) => {
   const site = await openAgedEquipment(page, admin);
   await page.getByRole('checkbox', {name: /Cut gloves/}).click();
   await captureScreen(page, 'movement/equipment');
+  await pressButton(page, 'Request data deletion');
+  await captureState(page, 'movement/equipment-deletion-request');
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toBeHidden();
   await pressButton(page, 'Back');
 
   const visitor = await createEmployee(admin, {
@@ -235,7 +245,10 @@ test('issue', async ({page, admin}) => {
   await openBoundApp(page, admin);
   await identifyByBadge(page, '00112');
   await pressButton(page, 'Issue');
-  await captureState(page, 'movement/items-empty');
+  await captureScreen(page, 'movement/items-empty');
+  await page.getByRole('searchbox').fill('umbrella');
+  await captureState(page, 'movement/items-no-results');
+  await page.getByRole('searchbox').clear();
   await addItem(page, {name: 'Half-mask respirator', size: 'M', qty: 2});
   await captureScreen(page, 'movement/items-issue', {hasForm: true});
   await pressButton(page, /^One less/);
@@ -272,7 +285,14 @@ test('return', async ({page, admin}) => {
   await captureScreen(page, 'movement/items-return');
   await goToStep(page, 'Photos');
   await captureState(page, 'movement/photos-required');
-  await setControls(page, {picture: TORN_GLOVE_PICTURE});
+  await setControls(page, {cameraPermission: 'denied'});
+  await pressButton(page, 'Add photo');
+  await captureState(page, 'movement/photo-camera-denied');
+  await pressButton(page.getByRole('dialog'), 'Close');
+  await setControls(page, {
+    cameraPermission: 'granted',
+    picture: TORN_GLOVE_PICTURE,
+  });
   await pressButton(page, 'Add photo');
   await captureState(page, 'movement/photo-camera');
   await pressButton(page.getByRole('dialog'), 'Close');

@@ -79,6 +79,9 @@ test('History and the detail of a movement', async ({page, admin}) => {
   await issueOffline(page, employees[4], {name: 'FFP2 respirator', qty: 2});
   await openTab(page, 'History');
   await captureScreen(page, 'history/list');
+  await openTab(page, 'Home');
+  await captureState(page, 'home/movement-failed');
+  await openTab(page, 'History');
 
   await pressButton(page, /^Maria Aparecida/);
   await captureState(page, 'history/detail-offline');

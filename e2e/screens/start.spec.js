@@ -80,6 +80,11 @@ test('choosing a point', async ({page}) => {
   await page.getByRole('radio', {name: POINT_NAME}).click();
   await captureScreen(page, 'binding/points', {hasForm: true});
 
+  await setControls(page, {cameraPermission: 'denied'});
+  await pressButton(page, 'Scan point QR code');
+  await captureState(page, 'binding/scan-denied');
+  await pressButton(page, 'Choose from the list');
+
   await setControls(page, {cameraPermission: 'granted'});
   await pressButton(page, 'Scan point QR code');
   await captureState(page, 'binding/scan');

@@ -13,7 +13,8 @@ function scaleText(fontScale) {
     return Infinity;
   }
 
-  const rules = [...document.querySelectorAll('[dir=auto], input, textarea')]
+  const selector = '[dir=auto], [dir=auto] span, input, textarea';
+  const rules = [...document.querySelectorAll(selector)]
     .filter(element => !getComputedStyle(element).fontFamily.includes('Icons'))
     .map((element, index) => {
       const {fontSize, lineHeight} = getComputedStyle(element);

@@ -50,6 +50,7 @@ export {SearchField, useSearch} from './inputs/SearchField';
 export {SwitchRow} from './inputs/SwitchRow';
 export {TextInput} from './inputs/TextInput';
 export {Column, Divider, Grid, Row} from './layout/Flex';
+export {SideBySide} from './layout/SideBySide';
 export {useCloseScreen} from './layout/PaneContext';
 export {Screen} from './layout/Screen';
 export {ScreenHeader} from './layout/ScreenHeader';

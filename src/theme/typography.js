@@ -17,6 +17,14 @@ function createTextStyle(fontFamily, fontSize, lineHeight) {
   };
 }
 
+const MAX_FONT_SCALE = 2;
+// Headings grow less than body text, as in the platforms' own type scales.
+const MAX_HEADING_SCALES = {display: 1.4, title: 1.55, heading: 1.7};
+
+export function getMaxFontScale(variant) {
+  return MAX_HEADING_SCALES[variant] ?? MAX_FONT_SCALE;
+}
+
 export const textStyles = {
   display: createTextStyle(fontFamilies.headingSemiBold, 26, 34),
   title: createTextStyle(fontFamilies.headingSemiBold, 21, 28),

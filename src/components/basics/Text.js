@@ -1,14 +1,12 @@
 import {Text as NativeText} from 'react-native';
 
-import {getForegroundColor, useAppTheme} from '../../theme';
-
-const MAX_FONT_SCALE = 2;
+import {getForegroundColor, getMaxFontScale, useAppTheme} from '../../theme';
 
 export function Text({
   variant = 'body',
   color = 'default',
   align,
-  maxFontSizeMultiplier = MAX_FONT_SCALE,
+  maxFontSizeMultiplier = getMaxFontScale(variant),
   style,
   ...textProps
 }) {

@@ -1,6 +1,6 @@
 import {StyleSheet, useWindowDimensions} from 'react-native';
 
-import {spacing, textStyles} from '../../theme';
+import {getMaxFontScale, spacing, textStyles} from '../../theme';
 import {IconBadge} from '../basics/IconBadge';
 import {Text} from '../basics/Text';
 import {Row} from '../layout/Flex';
@@ -8,7 +8,8 @@ import {Card} from './Card';
 
 export function StatCard({value, label, icon, tone, onPress, style}) {
   const {fontScale} = useWindowDimensions();
-  const lineHeight = textStyles.display.lineHeight * Math.max(fontScale, 1);
+  const valueScale = Math.min(fontScale, getMaxFontScale('display'));
+  const lineHeight = textStyles.display.lineHeight * Math.max(valueScale, 1);
   return (
     <Card
       accessible

@@ -1,8 +1,14 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {getErrorMessage} from '../../formatting';
-import {MIN_TARGET_SIZE, radius, spacing, useAppTheme} from '../../theme';
+import {
+  MIN_TARGET_SIZE,
+  radius,
+  spacing,
+  useAppTheme,
+  useIsLargeText,
+} from '../../theme';
 import {Icon} from '../basics/Icon';
 import {Text} from '../basics/Text';
 import {Touchable} from '../basics/Touchable';
@@ -25,6 +31,15 @@ export function Banner({
   ...touchableProps
 }) {
   const {tones} = useAppTheme();
+  const isLargeText = useIsLargeText();
+  const action = Boolean(actionLabel) && (
+    <Text
+      variant="button"
+      color={tone}
+      style={[styles.action, !isLargeText && styles.inlineAction]}>
+      {actionLabel}
+    </Text>
+  );
   return (
     <Touchable
       accessible
@@ -36,14 +51,13 @@ export function Banner({
         size={20}
         color={tone}
       />
-      <Text variant="captionStrong" color={tone} style={styles.message}>
-        {message}
-      </Text>
-      {Boolean(actionLabel) && (
-        <Text variant="button" color={tone} align="right" style={styles.action}>
-          {actionLabel}
+      <View style={styles.message}>
+        <Text variant="captionStrong" color={tone}>
+          {message}
         </Text>
-      )}
+        {isLargeText && action}
+      </View>
+      {!isLargeText && action}
       {onPress && !actionLabel && (
         <Icon name="chevron-right" size={20} color={tone} />
       )}
@@ -88,7 +102,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radius.control,
   },
-  message: {flex: 1},
-  action: {fontSize: 14, maxWidth: '40%'},
+  message: {flex: 1, gap: spacing.xs},
+  action: {fontSize: 14},
+  inlineAction: {maxWidth: '40%', textAlign: 'right'},
   inlineMessage: {flexShrink: 1},
 });

@@ -1,3 +1,4 @@
+import {Card} from '../cards/Card';
 import {SkeletonList} from './Skeleton';
 import {ErrorState} from './StateView';
 
@@ -7,7 +8,9 @@ export function QueryView({query, skeleton = <SkeletonList />, children}) {
     return children(query.data);
   }
   return query.error ? (
-    <ErrorState error={query.error} onRetry={query.refetch} />
+    <Card>
+      <ErrorState error={query.error} onRetry={query.refetch} />
+    </Card>
   ) : (
     skeleton
   );

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
-import {radius, spacing, useAppTheme} from '../../theme';
+import {radius, spacing, useAppTheme, useIsLargeText} from '../../theme';
 import {Icon} from '../basics/Icon';
 import {Text} from '../basics/Text';
 import {Row} from '../layout/Flex';
@@ -15,6 +15,7 @@ const SYNC_STATE_PILLS = {
 
 export function StatusPill({label, tone = 'neutral', icon, style}) {
   const {tones} = useAppTheme();
+  const iconSize = useIsLargeText() ? 22 : 14;
   // The outer row keeps the pill at its own width inside a column.
   return (
     <Row style={[styles.shrinkable, style]}>
@@ -25,7 +26,7 @@ export function StatusPill({label, tone = 'neutral', icon, style}) {
           styles.shrinkable,
           {backgroundColor: tones[tone].background},
         ]}>
-        {icon && <Icon name={icon} size={14} color={tone} />}
+        {icon && <Icon name={icon} size={iconSize} color={tone} />}
         <Text variant="small" color={tone} style={styles.shrinkable}>
           {label}
         </Text>

@@ -2,13 +2,15 @@ import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
-import {spacing} from '../../theme';
+import {getMaxFontScale, spacing} from '../../theme';
 import {IconButton} from '../buttons/IconButton';
 import {Row} from '../layout/Flex';
 import {TextInput} from './TextInput';
 
 const DEBOUNCE_MS = 250;
 const MAX_SEARCH_LENGTH = 200;
+// A placeholder neither wraps nor scrolls.
+const MAX_PLACEHOLDER_SCALE = 1.3;
 
 /** Holds a search field's `text`, and `term`: the trimmed text once typing has paused. */
 export function useSearch() {
@@ -37,6 +39,9 @@ export function SearchField({
       value={value}
       onChangeText={onChangeText}
       placeholder={placeholder}
+      maxFontSizeMultiplier={
+        value ? getMaxFontScale('body') : MAX_PLACEHOLDER_SCALE
+      }
       maxLength={MAX_SEARCH_LENGTH}
       autoCapitalize="none"
       autoCorrect={false}

@@ -7,6 +7,7 @@ import {
   useIsWide,
 } from '../../theme';
 import {ScreenHeader} from './ScreenHeader';
+import {useIsShortLandscape} from './useIsShortLandscape';
 import {useRefreshControl} from './useRefreshControl';
 import {useScreenInsets} from './useScreenInsets';
 
@@ -32,6 +33,7 @@ export function Screen({
   const styles = useStyles();
   const insets = useScreenInsets();
   const isWide = useIsWide();
+  const isShort = useIsShortLandscape();
   const refreshControl = useRefreshControl(onRefresh);
 
   const columnStyle = [
@@ -46,7 +48,8 @@ export function Screen({
     style,
   ];
   const sideInsets = {paddingLeft: insets.left, paddingRight: insets.right};
-  const topPadding = insets.top + (isWide ? spacing.xl : spacing.sm);
+  const topPadding =
+    insets.top + (isWide && !isShort ? spacing.xl : spacing.sm);
   const bodyBottomInset = footer ? 0 : insets.bottom;
 
   return (
@@ -54,7 +57,12 @@ export function Screen({
       behavior="padding"
       style={[styles.fill, styles[background]]}>
       <View style={[styles.fill, sideInsets, {paddingTop: topPadding}]}>
-        <View style={[columnStyle, styles.header]}>
+        <View
+          style={[
+            columnStyle,
+            styles.header,
+            width === 'narrow' && styles.fullWidth,
+          ]}>
           <ScreenHeader
             title={title}
             leading={leading}
@@ -100,6 +108,7 @@ const useStyles = createThemedStyles(({colors}) => ({
   canvas: {backgroundColor: colors.background},
   surface: {backgroundColor: colors.surface},
   column: {width: '100%', alignSelf: 'center', paddingHorizontal: spacing.lg},
+  fullWidth: {maxWidth: '100%'},
   wideGutter: {paddingHorizontal: spacing.xl},
   header: {gap: spacing.md, paddingBottom: spacing.md},
   body: {flexGrow: 1, gap: spacing.md},

@@ -13,7 +13,7 @@ export function SectionHeader({
   style,
 }) {
   return (
-    <Row style={[styles.header, style]}>
+    <Row wrap style={[styles.header, style]}>
       <Text
         role="heading"
         variant={variant}
@@ -31,11 +31,10 @@ export function SectionHeader({
 
 const styles = StyleSheet.create({
   header: {marginTop: spacing.sm},
-  title: {flex: 1},
+  title: {flexGrow: 1, flexShrink: 1},
   // The touch target overhangs the row, so the label lines up with the title and the gutter.
   action: {
-    marginVertical: -spacing.md,
-    marginRight: -spacing.md,
-    maxWidth: '60%',
+    margin: -spacing.md,
+    maxWidth: '100%',
   },
 });

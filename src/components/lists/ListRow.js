@@ -32,12 +32,14 @@ export function SelectionMark({checked, role = 'radio'}) {
   );
 }
 
+/** Large text moves `trailing` below the title; `mark`, an icon, stays at the row's end. */
 export function ListRow({
   title,
   subtitle,
   subtitleColor = 'secondary',
   leading,
   trailing,
+  mark,
   action,
   chevron = false,
   selected = false,
@@ -87,6 +89,7 @@ export function ListRow({
               {trailing}
             </Row>
           ) : null}
+          {mark}
           {checked !== undefined && (
             <SelectionMark checked={checked} role={role} />
           )}

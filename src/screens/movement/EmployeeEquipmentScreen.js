@@ -1,9 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
-import {Button, Column, Screen} from '../../components';
+import {Button, Screen, SideBySide} from '../../components';
 import {
   createDraft,
   createExchangeLines,
@@ -11,7 +10,7 @@ import {
 } from '../../domain/movementDraft';
 import {openDraft} from '../../store/movementDraftSlice';
 import {selectOperator} from '../../store/sessionSlice';
-import {spacing, useIsWide} from '../../theme';
+import {useIsWide} from '../../theme';
 import {DeletionRequestSheet} from '../admin/dataRequests/DeletionRequestSheet';
 import {SnapshotAgeBanner} from '../identification/SnapshotAgeBanner';
 import {ActivityArea} from './ActivityArea';
@@ -52,6 +51,38 @@ function EmployeeEquipment({equipment, identification}) {
     navigation.navigate('MovementWizard');
   }
 
+  const employeeSummary = (
+    <>
+      {' '}
+      <SnapshotAgeBanner />
+      <EmployeeCard employee={employee} identification={identification} />
+      <KitStatus
+        equipment={equipment}
+        onIssueKit={() => startMovement('issue', createKitLines(equipment))}
+      />
+    </>
+  );
+  const heldEquipment = (
+    <>
+      {' '}
+      <AssignmentList
+        equipment={equipment}
+        selectedIds={selectedIds}
+        onToggle={toggleAssignment}
+        onExchange={assignment =>
+          startMovement('exchange', createExchangeLines(equipment, assignment))
+        }
+      />
+      <Button
+        compact
+        variant="text"
+        icon="shield-account-outline"
+        label={t('equipment.requestDeletion')}
+        onPress={() => setIsRequestingDeletion(true)}
+      />
+    </>
+  );
+
   return (
     <Screen
       title={t('equipment.title')}
@@ -63,36 +94,7 @@ function EmployeeEquipment({equipment, identification}) {
           onStart={startMovement}
         />
       }>
-      <Column style={isWide && styles.panes}>
-        <Column style={isWide && styles.pane}>
-          <SnapshotAgeBanner />
-          <EmployeeCard employee={employee} identification={identification} />
-          <KitStatus
-            equipment={equipment}
-            onIssueKit={() => startMovement('issue', createKitLines(equipment))}
-          />
-        </Column>
-        <Column style={isWide && styles.pane}>
-          <AssignmentList
-            equipment={equipment}
-            selectedIds={selectedIds}
-            onToggle={toggleAssignment}
-            onExchange={assignment =>
-              startMovement(
-                'exchange',
-                createExchangeLines(equipment, assignment),
-              )
-            }
-          />
-          <Button
-            compact
-            variant="text"
-            icon="shield-account-outline"
-            label={t('equipment.requestDeletion')}
-            onPress={() => setIsRequestingDeletion(true)}
-          />
-        </Column>
-      </Column>
+      <SideBySide start={employeeSummary} end={heldEquipment} />
       <DeletionRequestSheet
         employee={employee}
         visible={isRequestingDeletion}
@@ -119,8 +121,3 @@ export function EmployeeEquipmentScreen({navigation, route}) {
     </ActivityArea>
   );
 }
-
-const styles = StyleSheet.create({
-  panes: {flexDirection: 'row', gap: spacing.xl},
-  pane: {flex: 1},
-});

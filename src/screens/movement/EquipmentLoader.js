@@ -22,7 +22,10 @@ export function EquipmentLoader({employeeId, onLeave, children}) {
     return children({...query.data, calendar});
   }
   return (
-    <Screen title={t('equipment.title')} onBack={onLeave}>
+    <Screen
+      title={t('equipment.title')}
+      onBack={onLeave}
+      centered={query.data === null}>
       {query.data === null ? (
         <StateView
           icon="account-off-outline"

@@ -4,11 +4,11 @@ import {useSelector} from 'react-redux';
 import {
   Banner,
   Button,
-  ButtonRow,
   Column,
   DetailGrid,
   IconBadge,
   QueryView,
+  Row,
   Screen,
   SuccessMotion,
   SyncBadge,
@@ -16,9 +16,14 @@ import {
 } from '../../components';
 import {MovementLinesCard} from '../../components/cards/MovementLinesCard';
 import {addDueDates} from '../../domain/movementDraft';
-import {getErrorMessage, useCalendar, useFormat} from '../../formatting';
+import {
+  getErrorMessage,
+  joinParts,
+  useCalendar,
+  useFormat,
+} from '../../formatting';
 import {useLocalMovement} from '../../queries/history';
-import {usePointStock} from '../../queries/roster';
+import {useEmployeeEquipment, usePointStock} from '../../queries/roster';
 import {selectIsOnline} from '../../store/syncSlice';
 import {spacing} from '../../theme';
 import {ActivityArea} from './ActivityArea';
@@ -52,6 +57,7 @@ function ReceiptDetails({movement, signatureUri}) {
   const format = useFormat();
   const {timeZone} = useCalendar();
   const items = usePointStock().data?.items ?? [];
+  const employee = useEmployeeEquipment(movement.employeeId).data?.employee;
   const {handedOverAt} = movement;
   const lines = addDueDates(movement.lines, {
     items,
@@ -72,7 +78,10 @@ function ReceiptDetails({movement, signatureUri}) {
           {t(`receipt.titles.${movement.type}`)}
         </Text>
         <Text color="secondary" align="center">
-          {format.formatMovementEmployee(movement)}
+          {joinParts(
+            format.formatMovementEmployee(movement),
+            employee?.department,
+          )}
         </Text>
       </Column>
       <SyncBanner movement={movement} />
@@ -109,11 +118,12 @@ export function ReceiptScreen({navigation, route}) {
   const recordActivity = useIdleReset();
 
   const footer = (
-    <ButtonRow>
+    <Row gap="sm" wrap>
       <Button
         variant="secondary"
         label={t('receipt.sameEmployee')}
         disabled={!query.data}
+        style={styles.secondaryButton}
         onPress={() =>
           navigation.replace('EmployeeEquipment', {
             employeeId: query.data.employeeId,
@@ -123,9 +133,10 @@ export function ReceiptScreen({navigation, route}) {
       />
       <Button
         label={t('common:next')}
+        style={styles.primaryButton}
         onPress={() => navigation.popTo('Tabs', {screen: 'Home'})}
       />
-    </ButtonRow>
+    </Row>
   );
 
   return (
@@ -145,5 +156,7 @@ export function ReceiptScreen({navigation, route}) {
 
 const styles = StyleSheet.create({
   heading: {paddingTop: spacing.xl},
+  primaryButton: {flexGrow: 12},
+  secondaryButton: {flexGrow: 1},
   mark: {alignSelf: 'center', marginBottom: spacing.sm},
 });

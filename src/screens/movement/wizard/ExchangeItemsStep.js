@@ -4,8 +4,10 @@ import {useDispatch} from 'react-redux';
 import {
   Button,
   CategoryIcon,
+  Grid,
   SectionHeader,
   SelectSheet,
+  SideBySide,
 } from '../../../components';
 import {getTotalStockQty} from '../../../domain/issueOptions';
 import {findAssignment, findItem} from '../../../domain/kit';
@@ -16,6 +18,7 @@ import {
   updateLine,
 } from '../../../domain/movementDraft';
 import {setLines} from '../../../store/movementDraftSlice';
+import {useIsWide} from '../../../theme';
 import {HeldAssignmentCard} from '../HeldAssignmentCard';
 import {ClosedLineBanner} from './ClosedLineBanner';
 import {InLineFields} from './InLineFields';
@@ -24,20 +27,24 @@ import {WizardScreen} from './WizardScreen';
 
 function AssignmentChoice({equipment, onChangeLines}) {
   const {t} = useTranslation('movement');
+  const isWide = useIsWide();
   return (
     <>
       <SectionHeader title={t('items.exchangeHeading')} />
-      {equipment.assignments.map(assignment => (
-        <HeldAssignmentCard
-          key={assignment.id}
-          role="radio"
-          equipment={equipment}
-          assignment={assignment}
-          onPress={() =>
-            onChangeLines(createExchangeLines(equipment, assignment))
-          }
-        />
-      ))}
+      <Grid columns={isWide ? 2 : 1}>
+        {' '}
+        {equipment.assignments.map(assignment => (
+          <HeldAssignmentCard
+            key={assignment.id}
+            role="radio"
+            equipment={equipment}
+            assignment={assignment}
+            onPress={() =>
+              onChangeLines(createExchangeLines(equipment, assignment))
+            }
+          />
+        ))}
+      </Grid>
     </>
   );
 }
@@ -154,10 +161,16 @@ export function ExchangeItemsStep({wizard}) {
   return (
     <WizardScreen wizard={wizard}>
       {inLine ? (
-        <>
-          <OldItem wizard={wizard} line={inLine} onChangeLines={changeLines} />
-          <NewItem wizard={wizard} onChangeLines={changeLines} />
-        </>
+        <SideBySide
+          start={
+            <OldItem
+              wizard={wizard}
+              line={inLine}
+              onChangeLines={changeLines}
+            />
+          }
+          end={<NewItem wizard={wizard} onChangeLines={changeLines} />}
+        />
       ) : (
         <AssignmentChoice
           equipment={wizard.equipment}

@@ -1,102 +1,91 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, StyleSheet, View} from 'react-native';
+import {FlatList, ScrollView, StyleSheet, View} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {
-  CategoryIcon,
+  Card,
   GroupedRow,
-  Icon,
   IconButton,
-  ListRow,
-  Row,
   SearchField,
+  SectionHeader,
+  SideBySide,
   StateView,
-  StatusPill,
 } from '../../../components';
-import {getTotalStockQty, listIssueOptions} from '../../../domain/issueOptions';
+import {listIssueOptions} from '../../../domain/issueOptions';
+import {findItem} from '../../../domain/kit';
 import {
   createOutLine,
   removeLine,
   updateLine,
 } from '../../../domain/movementDraft';
+import {joinParts} from '../../../formatting';
 import {setLines} from '../../../store/movementDraftSlice';
-import {spacing} from '../../../theme';
+import {CONTROL_HEIGHT, spacing, useIsWide} from '../../../theme';
+import {CatalogRow} from './CatalogRow';
 import {OutLineCard} from './OutLineCard';
 import {WizardScreen} from './WizardScreen';
 
-function CatalogRow({equipment, item, isRequired, onAdd}) {
+function IssueLineCard({wizard, line}) {
   const {t} = useTranslation('movement');
-  const stockQty = getTotalStockQty(equipment.stock, item);
-  const isInStock = stockQty > 0;
-
+  const dispatch = useDispatch();
+  const {lines} = wizard.draft;
+  const {name} = findItem(wizard.equipment, line.itemId);
   return (
-    <ListRow
-      leading={<CategoryIcon category={item.category} />}
-      title={item.name}
-      subtitle={
-        isInStock
-          ? t('items.inStock', {count: stockQty})
-          : t('problems.outOfStock')
+    <OutLineCard
+      wizard={wizard}
+      line={line}
+      style={styles.groupEnd}
+      onChange={changes =>
+        dispatch(setLines(updateLine(lines, line.id, changes)))
       }
-      subtitleColor={isInStock ? 'secondary' : 'error'}
-      trailing={
-        <Row gap="sm">
-          {isRequired && (
-            <StatusPill tone="warning" label={t('items.required')} />
-          )}
-          {isInStock && (
-            <Icon name="plus-circle-outline" color="primary" size={28} />
-          )}
-        </Row>
+      action={
+        <IconButton
+          icon="trash-can-outline"
+          label={t('items.remove', {name})}
+          onPress={() => dispatch(setLines(removeLine(lines, line.id)))}
+        />
       }
-      onPress={isInStock ? onAdd : undefined}
     />
   );
 }
 
-export function IssueItemsStep({wizard}) {
+function EmptyCatalog({isFiltered}) {
   const {t} = useTranslation('movement');
-  const dispatch = useDispatch();
-  const {equipment} = wizard;
-  const {lines} = wizard.draft;
-  const [searchText, setSearchText] = useState('');
-  // The order is fixed when the step opens, so no row moves under a finger.
-  const [pinnedItemIds] = useState(() => lines.map(line => line.itemId));
-  const options = listIssueOptions(equipment, {
-    lines,
-    pinnedItemIds,
-    searchText,
-  });
+  const state = isFiltered
+    ? {
+        icon: 'magnify',
+        title: t('items.noResultsTitle'),
+        message: t('items.noResultsMessage'),
+      }
+    : {
+        icon: 'hard-hat',
+        title: t('items.emptyTitle'),
+        message: t('items.emptyMessage'),
+      };
+  return (
+    <Card>
+      <StateView {...state} />
+    </Card>
+  );
+}
 
-  function renderOption({item: {item, line, missingQty}, index}) {
-    const isGroupEdge = option => !option || Boolean(option.line);
+/** The catalog. An option that has a line is shown as that line's card. */
+function OptionList({wizard, options, emptyState}) {
+  const dispatch = useDispatch();
+  const {draft, equipment} = wizard;
+  const isGroupEdge = option => !option || Boolean(option.line);
+
+  function addLine({item, missingQty}) {
+    const line = createOutLine(equipment.employee, item, missingQty);
+    dispatch(setLines([...draft.lines, line]));
+  }
+
+  function renderOption({item: option, index}) {
+    const {item, line, missingQty} = option;
     if (line) {
-      return (
-        <OutLineCard
-          wizard={wizard}
-          line={line}
-          style={styles.groupEnd}
-          onChange={changes =>
-            dispatch(setLines(updateLine(lines, line.id, changes)))
-          }
-          action={
-            <IconButton
-              icon="trash-can-outline"
-              label={t('items.remove', {name: item.name})}
-              onPress={() => dispatch(setLines(removeLine(lines, line.id)))}
-            />
-          }
-        />
-      );
+      return <IssueLineCard wizard={wizard} line={line} />;
     }
     const isLast = isGroupEdge(options[index + 1]);
-    const addLine = () =>
-      dispatch(
-        setLines([
-          ...lines,
-          createOutLine(equipment.employee, item, missingQty),
-        ]),
-      );
     return (
       <View style={isLast && styles.groupEnd}>
         <GroupedRow isFirst={isGroupEdge(options[index - 1])} isLast={isLast}>
@@ -104,49 +93,108 @@ export function IssueItemsStep({wizard}) {
             equipment={equipment}
             item={item}
             isRequired={missingQty > 0}
-            onAdd={addLine}
+            onAdd={() => addLine(option)}
           />
         </GroupedRow>
       </View>
     );
   }
 
-  const emptyState = searchText ? (
-    <StateView
-      icon="magnify"
-      title={t('items.noResultsTitle')}
-      message={t('items.noResultsMessage')}
+  return (
+    <FlatList
+      data={options}
+      keyExtractor={option => option.item.id}
+      renderItem={renderOption}
+      initialNumToRender={15}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      ListEmptyComponent={emptyState}
     />
-  ) : (
-    <StateView
-      icon="hard-hat"
-      title={t('items.emptyTitle')}
-      message={t('items.emptyMessage')}
-    />
+  );
+}
+
+/** The lines so far, newest first, for the pane beside the catalog. */
+function ChosenLines({wizard}) {
+  const {t} = useTranslation('movement');
+  const lines = [...wizard.draft.lines].reverse();
+  return (
+    <>
+      <SectionHeader
+        title={joinParts(t('items.chosenHeading'), lines.length)}
+        style={styles.chosenHeading}
+      />
+      <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+        {lines.map(line => (
+          <IssueLineCard key={line.id} wizard={wizard} line={line} />
+        ))}
+        {lines.length === 0 && (
+          <Card>
+            <StateView
+              icon="tray-arrow-up"
+              title={t('items.noneChosenTitle')}
+              message={t('items.noneChosenMessage')}
+            />
+          </Card>
+        )}
+      </ScrollView>
+    </>
+  );
+}
+
+export function IssueItemsStep({wizard}) {
+  const {t} = useTranslation('movement');
+  const isWide = useIsWide();
+  const {lines} = wizard.draft;
+  const [searchText, setSearchText] = useState('');
+  // The order is fixed when the step opens, so no row moves under a finger.
+  const [pinnedItemIds] = useState(() => lines.map(line => line.itemId));
+  const options = listIssueOptions(wizard.equipment, {
+    lines,
+    pinnedItemIds,
+    searchText,
+  });
+
+  const isFiltered = Boolean(searchText);
+  const catalog = (
+    <>
+      <SearchField
+        value={searchText}
+        placeholder={t('items.search')}
+        onChangeText={setSearchText}
+      />
+      <OptionList
+        wizard={wizard}
+        options={isWide ? options.filter(option => !option.line) : options}
+        emptyState={
+          isFiltered || options.length === 0 ? (
+            <EmptyCatalog isFiltered={isFiltered} />
+          ) : null
+        }
+      />
+    </>
   );
 
   return (
-    <WizardScreen
-      wizard={wizard}
-      scroll={false}
-      header={
-        <SearchField
-          value={searchText}
-          placeholder={t('items.search')}
-          onChangeText={setSearchText}
+    <WizardScreen wizard={wizard} scroll={false}>
+      {isWide ? (
+        <SideBySide
+          start={catalog}
+          end={<ChosenLines wizard={wizard} />}
+          style={styles.panes}
         />
-      }>
-      <FlatList
-        data={options}
-        keyExtractor={option => option.item.id}
-        renderItem={renderOption}
-        initialNumToRender={15}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        ListEmptyComponent={emptyState}
-      />
+      ) : (
+        catalog
+      )}
     </WizardScreen>
   );
 }
 
-const styles = StyleSheet.create({groupEnd: {marginBottom: spacing.md}});
+const styles = StyleSheet.create({
+  panes: {flex: 1},
+  chosenHeading: {
+    minHeight: CONTROL_HEIGHT,
+    marginTop: 0,
+    alignContent: 'center',
+  },
+  groupEnd: {marginBottom: spacing.md},
+});

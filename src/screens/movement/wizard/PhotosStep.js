@@ -5,6 +5,7 @@ import {
   ErrorBanner,
   Grid,
   SectionHeader,
+  SideBySide,
   Text,
 } from '../../../components';
 import {CameraCapture} from '../../../components/camera/CameraCapture';
@@ -31,8 +32,9 @@ export function PhotosStep({wizard}) {
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const closeCamera = () => setIsCameraOpen(false);
 
-  return (
-    <WizardScreen wizard={wizard}>
+  const lineSummary = (
+    <>
+      {' '}
       <MovementLinesCard
         lines={describeLines(draft.lines, equipment)}
         isDense={draft.lines.length > MAX_ROOMY_LINE_COUNT}
@@ -40,6 +42,11 @@ export function PhotosStep({wizard}) {
       {isPhotoRequired(draft) && (
         <Banner icon="camera-outline" message={t('photos.required')} />
       )}
+    </>
+  );
+  const photoGrid = (
+    <>
+      {' '}
       <SectionHeader
         title={t('steps.photos')}
         trailing={t('photos.count', {
@@ -64,6 +71,12 @@ export function PhotosStep({wizard}) {
           <AddPhotoTile onPress={() => setIsCameraOpen(true)} />
         )}
       </Grid>
+    </>
+  );
+
+  return (
+    <WizardScreen wizard={wizard}>
+      <SideBySide start={lineSummary} end={photoGrid} />
       <CameraModal visible={isCameraOpen} onClose={closeCamera}>
         <CameraCapture
           title={t('photos.cameraTitle')}

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
-import {SectionHeader} from '../../../components';
+import {Grid, SectionHeader} from '../../../components';
 import {findAssignment} from '../../../domain/kit';
 import {
   createReturnLine,
@@ -9,6 +9,7 @@ import {
   updateLine,
 } from '../../../domain/movementDraft';
 import {setLines} from '../../../store/movementDraftSlice';
+import {useIsWide} from '../../../theme';
 import {HeldAssignmentCard} from '../HeldAssignmentCard';
 import {ClosedLineBanner} from './ClosedLineBanner';
 import {InLineFields} from './InLineFields';
@@ -17,6 +18,7 @@ import {WizardScreen} from './WizardScreen';
 export function ReturnItemsStep({wizard}) {
   const {t} = useTranslation('movement');
   const dispatch = useDispatch();
+  const isWide = useIsWide();
   const {equipment} = wizard;
   const {lines} = wizard.draft;
   // What was selected before the step opened comes first, and then no card moves.
@@ -72,7 +74,7 @@ export function ReturnItemsStep({wizard}) {
           onRemove={() => dispatch(setLines(removeLine(lines, line.id)))}
         />
       ))}
-      {assignments.map(renderAssignment)}
+      <Grid columns={isWide ? 2 : 1}>{assignments.map(renderAssignment)}</Grid>
     </WizardScreen>
   );
 }

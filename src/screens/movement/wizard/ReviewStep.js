@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
-import {Banner, Card, Grid, Text} from '../../../components';
+import {Banner, Card, Grid, SideBySide, Text} from '../../../components';
 import {MovementLinesCard} from '../../../components/cards/MovementLinesCard';
 import {usePlatform} from '../../../context/ServicesContext';
 import {buildMovementInput, describeLines} from '../../../domain/movementDraft';
@@ -78,26 +78,39 @@ export function ReviewStep({wizard}) {
           />
         )
       }>
-      <EmployeeCard
-        employee={equipment.employee}
-        identification={draft.identification}
+      <SideBySide
+        start={
+          <>
+            {' '}
+            <EmployeeCard
+              employee={equipment.employee}
+              identification={draft.identification}
+            />
+            <MovementLinesCard lines={describeLines(draft.lines, equipment)} />
+            {draft.photos.length > 0 && (
+              <Card title={t('steps.photos')}>
+                <Grid columns={4}>
+                  {draft.photos.map((photo, index) => (
+                    <PhotoTile
+                      key={photo.id}
+                      photo={photo}
+                      number={index + 1}
+                    />
+                  ))}
+                </Grid>
+              </Card>
+            )}
+          </>
+        }
+        end={
+          <Card title={t('steps.signature')}>
+            <Text variant="caption" color="secondary">
+              {draft.signature.declaration}
+            </Text>
+            <SignatureImage uri={signatureUri} height={140} />
+          </Card>
+        }
       />
-      <MovementLinesCard lines={describeLines(draft.lines, equipment)} />
-      {draft.photos.length > 0 && (
-        <Card title={t('steps.photos')}>
-          <Grid columns={4}>
-            {draft.photos.map((photo, index) => (
-              <PhotoTile key={photo.id} photo={photo} number={index + 1} />
-            ))}
-          </Grid>
-        </Card>
-      )}
-      <Card title={t('steps.signature')}>
-        <Text variant="caption" color="secondary">
-          {draft.signature.declaration}
-        </Text>
-        <SignatureImage uri={signatureUri} height={140} />
-      </Card>
     </WizardScreen>
   );
 }

@@ -11,12 +11,13 @@ import {getSignatureUri, isSignatureComplete} from '../../../domain/signature';
 import {getFirstName, joinParts} from '../../../formatting';
 import {selectOrganisation} from '../../../store/deviceSlice';
 import {setSignature} from '../../../store/movementDraftSlice';
-import {spacing} from '../../../theme';
+import {spacing, useIsWide} from '../../../theme';
 import {WizardScreen} from './WizardScreen';
 
 const MIN_PAD_HEIGHT = 176;
 // A taller pad would store an image in which the signature is small.
 const MAX_PAD_HEIGHT = 280;
+const MAX_LANDSCAPE_PAD_HEIGHT = 400;
 const MIN_HEIGHT_FOR_HEADING = 700;
 // Everything on the step but the lines, and the height of one line with its icon.
 const FIXED_CONTENT_HEIGHT = 560;
@@ -35,10 +36,11 @@ export function SignatureStep({wizard}) {
   const fieldRef = useRef(null);
   const [error, setError] = useState(null);
 
-  const isLandscape = useIsShortLandscape();
+  const isShort = useIsShortLandscape();
+  const isLandscape = useIsWide() || isShort;
+  const fixedHeight = FIXED_CONTENT_HEIGHT - (isLandscape ? MIN_PAD_HEIGHT : 0);
   const isDense =
-    FIXED_CONTENT_HEIGHT + draft.lines.length * ROOMY_LINE_HEIGHT >
-    scaledHeight;
+    fixedHeight + draft.lines.length * ROOMY_LINE_HEIGHT > scaledHeight;
 
   function clearSignature() {
     fieldRef.current.clear();
@@ -73,7 +75,6 @@ export function SignatureStep({wizard}) {
     <WizardScreen
       wizard={wizard}
       scroll={false}
-      width={isLandscape ? 'wide' : 'column'}
       problem={null}
       secondaryAction={{label: t('signature.clear'), onPress: clearSignature}}
       primaryAction={{label: t('signature.accept'), onPress: acceptSignature}}>
@@ -112,10 +113,10 @@ export function SignatureStep({wizard}) {
 
 const styles = StyleSheet.create({
   content: {flex: 1, gap: spacing.sm, paddingBottom: spacing.md},
-  landscapeContent: {flexDirection: 'row', gap: spacing.lg},
+  landscapeContent: {flexDirection: 'row', gap: spacing.xl},
   terms: {flexGrow: 0, flexShrink: 1},
   landscapeTerms: {flex: 1},
   termsContent: {gap: spacing.sm},
   pad: {minHeight: MIN_PAD_HEIGHT, maxHeight: MAX_PAD_HEIGHT},
-  landscapePad: {flex: 2},
+  landscapePad: {maxHeight: MAX_LANDSCAPE_PAD_HEIGHT},
 });

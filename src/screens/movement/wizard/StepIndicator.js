@@ -8,13 +8,13 @@ import {createThemedStyles, MIN_TARGET_SIZE, spacing} from '../../../theme';
 const MAX_LABEL_SCALE = 1.2;
 
 /** The wizard's progress. Pressing a completed step goes back to it. */
-export function StepIndicator({currentStep, onSelect}) {
+export function StepIndicator({currentStep, onSelect, style}) {
   const {t} = useTranslation('movement');
   const styles = useStyles();
   const currentIndex = WIZARD_STEPS.indexOf(currentStep);
 
   return (
-    <View role="tablist" style={styles.steps}>
+    <View role="tablist" style={[styles.steps, style]}>
       {WIZARD_STEPS.map((step, index) => {
         const isReached = index <= currentIndex;
         return (
@@ -41,8 +41,8 @@ export function StepIndicator({currentStep, onSelect}) {
 }
 
 const useStyles = createThemedStyles(theme => ({
-  steps: {flexDirection: 'row', gap: 6, marginVertical: -spacing.sm},
-  step: {flex: 1, justifyContent: 'center', gap: 6, minHeight: MIN_TARGET_SIZE},
+  steps: {flexDirection: 'row', gap: 6},
+  step: {flex: 1, gap: 6, minHeight: MIN_TARGET_SIZE, paddingTop: spacing.sm},
   bar: {height: 4, borderRadius: 2, backgroundColor: theme.colors.track},
   reachedBar: {backgroundColor: theme.tones.primary.foreground},
 }));

@@ -1,9 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Banner, Button, Column, Row, Screen, Text} from '../../../components';
+import {useIsShortLandscape} from '../../../components/layout/useIsShortLandscape';
+import {spacing, useIsWide} from '../../../theme';
 import {StepIndicator} from './StepIndicator';
 
-function ProblemText({problem}) {
+function ProblemText({problem, style}) {
   const {t} = useTranslation('movement');
   const text = t(`problems.${problem.code}`, problem);
   return (
@@ -11,7 +13,8 @@ function ProblemText({problem}) {
       variant="caption"
       color="secondary"
       align="center"
-      accessibilityLiveRegion="polite">
+      accessibilityLiveRegion="polite"
+      style={style}>
       {problem.itemName ? `${problem.itemName}: ${text}` : text}
     </Text>
   );
@@ -32,11 +35,22 @@ export function WizardScreen({
 }) {
   const {t} = useTranslation('movement');
   const {draft, equipment} = wizard;
+  const isShort = useIsShortLandscape();
+  const isWide = useIsWide() || isShort;
 
+  const steps = (
+    <StepIndicator
+      currentStep={draft.step}
+      onSelect={wizard.goToStep}
+      style={isShort ? styles.stepsBesideTitle : styles.steps}
+    />
+  );
   const footer = (
-    <>
-      {problem && <ProblemText problem={problem} />}
-      <Row gap="sm" align="stretch">
+    <Column gap="sm" style={isWide && styles.wideFooter}>
+      {problem && (
+        <ProblemText problem={problem} style={isWide && styles.wideProblem} />
+      )}
+      <Row gap="sm" align="stretch" style={isWide && styles.wideButtons}>
         {draft.step !== 'items' && (
           <Button
             variant="secondary"
@@ -54,7 +68,7 @@ export function WizardScreen({
           {...primaryAction}
         />
       </Row>
-    </>
+    </Column>
   );
 
   return (
@@ -63,9 +77,11 @@ export function WizardScreen({
       title={t(`titles.${draft.type}`, {name: equipment.employee.name})}
       leading="close"
       onBack={wizard.requestClose}
+      width={isWide ? 'wide' : 'column'}
+      headerAction={isShort && steps}
       header={
-        <Column>
-          <StepIndicator currentStep={draft.step} onSelect={wizard.goToStep} />
+        <>
+          {!isShort && steps}
           {wizard.saveError && (
             <Banner
               tone="error"
@@ -74,7 +90,7 @@ export function WizardScreen({
             />
           )}
           {header}
-        </Column>
+        </>
       }
       footer={footer}
     />
@@ -82,6 +98,17 @@ export function WizardScreen({
 }
 
 const styles = StyleSheet.create({
+  // The touch targets overhang the gaps above and below the steps.
+  steps: {marginVertical: -spacing.md},
+  stepsBesideTitle: {width: 360, flexShrink: 1},
+  wideFooter: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.xl,
+  },
+  wideProblem: {flex: 1, textAlign: 'right'},
+  wideButtons: {width: '50%', paddingLeft: spacing.md},
   primaryButton: {flex: 1},
   secondaryButton: {minWidth: '25%'},
 });

@@ -9,7 +9,13 @@ import {
   Text,
 } from '../../../components';
 import {joinParts, useFormat} from '../../../formatting';
-import {createThemedStyles, radius, spacing, useAppTheme} from '../../../theme';
+import {
+  createThemedStyles,
+  radius,
+  spacing,
+  useAppTheme,
+  useIsWide,
+} from '../../../theme';
 
 function getShortage({qty, isLow}, t) {
   if (!isLow) {
@@ -75,12 +81,31 @@ function SizeTile({level}) {
 export function StockItemCard({summary}) {
   const {t} = useTranslation('stock');
   const format = useFormat();
+  const styles = useStyles();
+  const isWide = useIsWide();
   const {levels, totalQty} = summary;
   const onlyLevel = levels.length === 1 ? levels[0] : null;
   const shortage = getItemShortage(summary, t);
 
+  const total = (
+    <Row gap="sm" wrap>
+      {shortage && <StatusPill {...shortage} />}
+      <Text variant="heading">{format.formatNumber(totalQty)}</Text>
+    </Row>
+  );
+  const tiles = !onlyLevel && (
+    <Row wrap gap="sm" align="stretch">
+      {levels.map(level => (
+        <SizeTile key={level.size} level={level} />
+      ))}
+    </Row>
+  );
+
   return (
-    <Card role="group" aria-label={summary.name}>
+    <Card
+      role="group"
+      aria-label={summary.name}
+      style={isWide && styles.wideCard}>
       <ListRow
         leading={<CategoryIcon category={summary.category} />}
         title={summary.name}
@@ -91,30 +116,30 @@ export function StockItemCard({summary}) {
           onlyLevel?.isLow && t('minimum', {qty: onlyLevel.minimumQty}),
           !summary.active && t('common:inactive'),
         )}
-        trailing={
-          <Row gap="sm">
-            {shortage && <StatusPill {...shortage} />}
-            <Text variant="heading">{format.formatNumber(totalQty)}</Text>
-          </Row>
-        }
+        trailing={!isWide && total}
+        style={isWide && styles.wideName}
       />
-      {!onlyLevel && (
-        <Row wrap gap="sm" align="stretch">
-          {levels.map(level => (
-            <SizeTile key={level.size} level={level} />
-          ))}
-        </Row>
+      {isWide ? (
+        <>
+          <View style={styles.wideTiles}>{tiles}</View>
+          <View style={styles.wideTotal}>{total}</View>
+        </>
+      ) : (
+        tiles
       )}
     </Card>
   );
 }
 
 const useStyles = createThemedStyles(({colors}) => ({
+  wideCard: {flexDirection: 'row', alignItems: 'center'},
+  wideName: {flex: 3},
+  wideTiles: {flex: 5},
+  wideTotal: {flex: 2, alignItems: 'flex-end'},
   tile: {
     minWidth: 58,
     maxWidth: '100%',
     alignItems: 'center',
-    justifyContent: 'center',
     padding: spacing.sm,
     borderRadius: radius.control,
     backgroundColor: colors.background,

@@ -7,11 +7,13 @@ import {
 } from '../../../domain/stockSummary';
 import {usePointStock} from '../../../queries/roster';
 import {useSyncOnRefetch} from '../../../queries/useSyncOnRefetch';
+import {useIsWide} from '../../../theme';
 import {SnapshotAgeBanner} from '../../identification/SnapshotAgeBanner';
 import {StockItemCard} from './StockItemCard';
 
 export function StockScreen() {
   const {t} = useTranslation('stock');
+  const isWide = useIsWide();
   const search = useSearch();
   const [onlyLow, setOnlyLow] = useState(false);
   const query = useSyncOnRefetch(usePointStock());
@@ -35,11 +37,13 @@ export function StockScreen() {
   return (
     <ListScreen
       title={t('title')}
+      width={isWide ? 'wide' : 'column'}
       search={search}
       searchPlaceholder={t('search')}
       filters={
         <>
           <ChipGroup
+            scroll
             label={t('filter')}
             value={onlyLow}
             onChange={setOnlyLow}
