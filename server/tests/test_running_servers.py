@@ -7,8 +7,12 @@ import pytest
 import simple_websocket
 from psycopg import sql
 
+from kitpoint.api.routing import MEGABYTE
 from kitpoint.extensions import db
+from tests.sample_faces import build_photo
 from tests.support.database import connect_to_database
+from tests.support.employee_factories import create_employee
+from tests.support.faces import CONSENT_TEXT, build_signature
 from tests.support.movement_factories import build_issue, create_stock
 from tests.support.processes import ValkeyServer, run_api_server, wait_until
 from tests.support.socket_client import open_socket
@@ -126,6 +130,38 @@ def test_socket_past_the_limit_is_refused(servers, admin_client):
 
         with pytest.raises(simple_websocket.ConnectionError, match="503"):
             stack.enter_context(open_socket(server, credentials))
+
+
+def test_instances_share_face_enrolments_and_withdrawals(servers, admin_client, device_client):
+    employee_id = str(create_employee().id)
+    probe = {"image": build_photo("astronaut", "probe")}
+    enrolment = {
+        "images": build_photo("astronaut", "enrolment"),
+        "consentSignature": build_signature(),
+    }
+    path = f"/employees/{employee_id}/face"
+
+    def list_matched_ids():
+        response = servers[1].send("POST", "/faces/match", device_client, files=probe)
+        return [candidate["employeeId"] for candidate in response.json()["candidates"]]
+
+    initial_ids = list_matched_ids()
+    servers[0].send("PUT", path, admin_client, files=enrolment, data={"consentText": CONSENT_TEXT})
+    enrolled_ids = list_matched_ids()
+    servers[0].send("DELETE", path, admin_client)
+
+    assert (initial_ids, enrolled_ids, list_matched_ids()) == ([], [employee_id], [])
+
+
+@pytest.mark.parametrize(("padding_bytes", "expected_status"), [(1000, 201), (MEGABYTE, 413)])
+def test_chunked_json_body_is_limited_to_one_megabyte(
+    servers, admin_client, padding_bytes, expected_status
+):
+    chunks = iter([b'{"name": "Dock", "code": "D"}', b" " * padding_bytes])
+
+    response = servers[0].send("POST", "/points", admin_client, data=chunks)
+
+    assert response.status_code == expected_status
 
 
 def test_movement_is_recorded_while_valkey_is_down(servers, valkey, device_client):

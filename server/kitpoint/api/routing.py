@@ -12,6 +12,7 @@ from typing import Any, get_args, get_origin, get_type_hints
 from flask import Blueprint, Response, request
 from pydantic import BaseModel, TypeAdapter, ValidationError
 from werkzeug.datastructures import CombinedMultiDict, MultiDict
+from werkzeug.exceptions import RequestEntityTooLarge
 
 from kitpoint.api.access import Access, authorize_request
 from kitpoint.api.validation import convert_validation_error
@@ -135,13 +136,21 @@ def parse_inputs(operation: Operation) -> dict[str, Any]:
 
 def parse_input(name: str, model: type[BaseModel]) -> BaseModel:
     if name == "body":
-        return model.model_validate_json(request.get_data() or b"{}")
+        return model.model_validate_json(read_body() or b"{}")
     if name == "query":
         # `?cursor=` and an absent `cursor` mean the same.
         pairs = [(key, value) for key, value in request.args.items(multi=True) if value]
         return model.model_validate(collect_fields(model, MultiDict(pairs)))
     parts: list[MultiDict[str, Any]] = [request.form, request.files]
     return model.model_validate(collect_fields(model, CombinedMultiDict(parts)))
+
+
+def read_body() -> bytes:
+    body = request.get_data()
+    # Werkzeug truncates a chunked body at `max_content_length` without an error.
+    if request.content_length is None and len(body) == request.max_content_length:
+        raise RequestEntityTooLarge
+    return body
 
 
 def collect_fields(model: type[BaseModel], values: MultiDict[str, Any]) -> dict[str, Any]:

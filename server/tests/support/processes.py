@@ -62,9 +62,9 @@ class ApiServer:
         self.url = f"http://127.0.0.1:{port}"
         self.log_path = log_path
 
-    def send(self, method, path, client=None, **options):
+    def send(self, method, path, client=None, content_type=None, **options):
         """Send a request with the credentials of `client`, an ApiClient."""
-        headers = {}
+        headers = {"Content-Type": content_type}
         if client:
             headers["Authorization"] = f"Bearer {client.access_token}"
             headers["X-Device-Token"] = client.device and client.device.token

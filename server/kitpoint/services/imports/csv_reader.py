@@ -22,6 +22,8 @@ from kitpoint.services.imports.sheets import (
 # Without this list, short Windows-1252 files are mistaken for other alphabets.
 ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 DELIMITERS = ",;\t|"
+# The csv module limits the length of a cell, but not the number of cells in a row.
+MAX_LINE_LENGTH = 1_000_000
 
 
 def read_csv_sheets(data: bytes) -> list[Sheet]:
@@ -32,13 +34,23 @@ def read_csv_sheets(data: bytes) -> list[Sheet]:
     text = str(match)
     if max(text.count("\n"), text.count("\r")) > MAX_LINE:
         raise build_limit_error("too_many_rows", "rows", MAX_ROW_COUNT)
-    return [Sheet(None, _read_rows(text, delimiter)) for delimiter in DELIMITERS]
+    encoded_text = text.encode()
+    return [Sheet(None, _read_rows(encoded_text, delimiter)) for delimiter in DELIMITERS]
 
 
-def _read_rows(text: str, delimiter: str) -> Iterator[SheetRow]:
+def _read_lines(encoded_text: bytes) -> Iterator[str]:
+    # Each BytesIO shares `encoded_text`, while each StringIO would take four bytes a character.
+    stream = io.TextIOWrapper(io.BytesIO(encoded_text), "utf-8", newline="")
+    while line := stream.readline(MAX_LINE_LENGTH + 1):
+        if len(line) > MAX_LINE_LENGTH:
+            raise csv.Error(f"line is longer than {MAX_LINE_LENGTH} characters")
+        yield line
+
+
+def _read_rows(encoded_text: bytes, delimiter: str) -> Iterator[SheetRow]:
     # Without `strict`, an unclosed quote silently merges all later rows into one cell.
     reader = csv.reader(
-        io.StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True, strict=True
+        _read_lines(encoded_text), delimiter=delimiter, skipinitialspace=True, strict=True
     )
     line = 1
     try:

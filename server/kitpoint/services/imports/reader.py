@@ -77,18 +77,13 @@ def parse_file(data: bytes, columns: Sequence[ImportColumn]) -> ParsedFile:
     """Raise ImportProblemError if the rows cannot be located, and ApiError to refuse the file."""
     header, sheet = _find_header(_read_sheets(data), columns)
     check_header(header, columns)
-    rows = list(islice(_skip_empty_rows(sheet.rows), MAX_ROW_COUNT + 1))
-    if len(rows) > MAX_ROW_COUNT:
-        raise build_limit_error("too_many_rows", "rows", MAX_ROW_COUNT)
-    if not rows:
-        raise ImportProblemError(ImportProblem("no_rows", "the file has no rows below its header"))
-
     parsed = ParsedFile(header)
     is_csv = sheet.name is None
-    present_columns = [column for column in columns if column.field in header.indices_by_field]
-    for row in rows:
+    indices = {name: positions[0] for name, positions in header.indices_by_field.items()}
+    cells_by_line: dict[int, dict[str, str]] = {}
+    for row in _read_data_rows(sheet):
         # Reports repeat the header on every page.
-        if [cell.strip() for cell in row.cells] == header.cells:
+        if list(map(str.strip, row.cells)) == header.cells:
             continue
         parsed.row_count += 1
         # In CSV, a surplus cell means that an unquoted delimiter has shifted the values.
@@ -96,7 +91,14 @@ def parse_file(data: bytes, columns: Sequence[ImportColumn]) -> ParsedFile:
             message = f"line {row.line} has more cells than the header row"
             parsed.problems.append(ImportProblem("too_many_cells", message, row.line))
         else:
-            _parse_row(row, present_columns, parsed, is_csv)
+            cells_by_line[row.line] = {
+                name: row.cells[index] for name, index in indices.items() if index < len(row.cells)
+            }
+
+    # Parsing is the slow part, so it waits until the file is known to be within the row limit.
+    present_columns = [column for column in columns if column.field in indices]
+    for line, cells in cells_by_line.items():
+        _parse_row(line, cells, present_columns, parsed, is_csv)
     return parsed
 
 
@@ -106,6 +108,17 @@ def _read_sheets(data: bytes) -> list[Sheet]:
     if data.startswith(COMPOUND_FILE_SIGNATURE):
         raise build_unreadable_file_error("file is an .xls or a password-protected workbook")
     return read_xlsx_sheets(data) if data.startswith(ZIP_SIGNATURE) else read_csv_sheets(data)
+
+
+def _read_data_rows(sheet: Sheet) -> Iterator[SheetRow]:
+    """Yield one row at a time, so that the cells of ignored columns are never all in memory."""
+    row_count = 0
+    for row_count, row in enumerate(_skip_empty_rows(sheet.rows), start=1):
+        if row_count > MAX_ROW_COUNT:
+            raise build_limit_error("too_many_rows", "rows", MAX_ROW_COUNT)
+        yield row
+    if row_count == 0:
+        raise ImportProblemError(ImportProblem("no_rows", "the file has no rows below its header"))
 
 
 def _skip_empty_rows(rows: Iterator[SheetRow]) -> Iterator[SheetRow]:
@@ -154,21 +167,24 @@ def _raise_on_iteration(error: Exception) -> Iterator[SheetRow]:
 
 
 def _parse_row(
-    row: SheetRow, columns: Sequence[ImportColumn], parsed: ParsedFile, is_csv: bool
+    line: int,
+    cells: dict[str, str],
+    columns: Sequence[ImportColumn],
+    parsed: ParsedFile,
+    is_csv: bool,
 ) -> None:
     values = {}
     earlier_problem_count = len(parsed.problems)
     for column in columns:
-        index = parsed.header.indices_by_field[column.field][0]
         # A CSV row that was cut short must not blank the fields that it lacks.
-        if is_csv and index >= len(row.cells) and not column.is_required:
+        if is_csv and column.field not in cells and not column.is_required:
             continue
-        text = clean_cell(row.cells[index]) if index < len(row.cells) else ""
+        text = clean_cell(cells.get(column.field, ""))
         try:
             if column.is_required and not text:
                 raise CellError("required", "is required")
             values[column.field] = column.parse(text) if text else None
         except CellError as error:
-            parsed.add_problem(row.line, column.field, text, error)
+            parsed.add_problem(line, column.field, text, error)
     if len(parsed.problems) == earlier_problem_count:
-        parsed.records.append(Record(row.line, values))
+        parsed.records.append(Record(line, values))

@@ -2,28 +2,16 @@ import io
 import re
 import warnings
 from collections.abc import Iterator
-from contextlib import contextmanager
 from datetime import datetime
 from typing import Any
-from zipfile import ZipFile
 
 import openpyxl
 from openpyxl.utils.escape import unescape
 
-from kitpoint.services.imports.problems import build_limit_error, build_unreadable_file_error
-from kitpoint.services.imports.sheets import (
-    HEADER_SEARCH_ROW_COUNT,
-    MAX_COLUMN_COUNT,
-    MAX_LINE,
-    MAX_ROW_COUNT,
-    Sheet,
-    SheetRow,
-)
+from kitpoint.services.imports.sheets import MAX_COLUMN_COUNT, MAX_LINE, Sheet, SheetRow
+from kitpoint.services.imports.xlsx_limits import check_workbook_limits, refuse_corrupt_workbook
 
 ZIP_SIGNATURE = b"PK\x03\x04"
-MAX_UNCOMPRESSED_BYTES = 100 * 1024 * 1024
-# Counting these gives a lower bound of the rows with values. The exact count follows parsing.
-FILLED_ROW_ENDINGS = [b"</v></c></row>", b"</is></c></row>"]
 
 # A format of zeros with an optional quoted prefix, such as 00000 or "A-"000.
 PADDED_FORMAT_PATTERN = re.compile(r'(?:"(?P<prefix>[^"]*)")?(?P<zeros>0+)')
@@ -33,8 +21,8 @@ warnings.filterwarnings("ignore", category=UserWarning, module="openpyxl")
 
 
 def read_xlsx_sheets(data: bytes) -> list[Sheet]:
-    _check_limits(data)
-    with _refuse_corrupt_workbook():
+    check_workbook_limits(data)
+    with refuse_corrupt_workbook():
         workbook = openpyxl.load_workbook(
             io.BytesIO(data), read_only=True, data_only=True, keep_links=False
         )
@@ -45,33 +33,10 @@ def read_xlsx_sheets(data: bytes) -> list[Sheet]:
     ]
 
 
-def _check_limits(data: bytes) -> None:
-    """Refuse an oversized workbook from its raw XML, which openpyxl would take seconds to parse."""
-    with _refuse_corrupt_workbook():
-        archive = ZipFile(io.BytesIO(data))
-    if sum(part.file_size for part in archive.infolist()) > MAX_UNCOMPRESSED_BYTES:
-        raise build_limit_error("workbook_too_large", "uncompressed bytes", MAX_UNCOMPRESSED_BYTES)
-    for name in archive.namelist():
-        with _refuse_corrupt_workbook():
-            xml = archive.read(name) if name.startswith("xl/worksheets/") else b""
-        if sum(map(xml.count, FILLED_ROW_ENDINGS)) > MAX_ROW_COUNT + HEADER_SEARCH_ROW_COUNT:
-            raise build_limit_error("too_many_rows", "rows", MAX_ROW_COUNT)
-
-
-@contextmanager
-def _refuse_corrupt_workbook() -> Iterator[None]:
-    try:
-        yield
-    # openpyxl has no error type for bad input: it lets through those of zipfile, zlib and the XML
-    # parser, and KeyError, TypeError and others of its own.
-    except Exception as error:
-        raise build_unreadable_file_error("file is not a valid XLSX workbook") from error
-
-
 def _read_rows(worksheet: Any) -> Iterator[SheetRow]:
     # Some programs store wrong dimensions, to which openpyxl would cut the rows.
     worksheet.reset_dimensions()
-    with _refuse_corrupt_workbook():
+    with refuse_corrupt_workbook():
         for line, cells in enumerate(worksheet.iter_rows(), start=1):
             # openpyxl yields every empty row before a corrupt, huge row number.
             if line > MAX_LINE:
