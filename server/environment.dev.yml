@@ -13,6 +13,7 @@ dependencies:
   - openapi-core=0.22
   - pypdf=6.14
   - locust=2.43
+  - psutil=7.2
   # For their sample faces.
   - scikit-image=0.26
   - matplotlib-base=3.11
