@@ -45,8 +45,9 @@ def movement_without_media(device_client):
     return save_record(movement)
 
 
-def list_review_ids(admin_client):
-    return [row["id"] for row in admin_client.get("/movements/review").json["items"]]
+def list_review_ids(admin_client, **query):
+    rows = admin_client.get("/movements/review", query_string=query).json["items"]
+    return [row["id"] for row in rows]
 
 
 def apply_movement(admin_client, body):
@@ -59,6 +60,15 @@ def dismiss_movement(admin_client, body, reason="Entered twice"):
 
 def test_rejected_movement_needs_review(admin_client, rejected_body):
     assert list_review_ids(admin_client) == [rejected_body["id"]]
+
+
+@pytest.mark.usefixtures("rejected_body")
+def test_review_list_is_searched_by_employee(admin_client, device_client, empty_stock):
+    employee = create_employee(name="Zofia Wrona")
+    body = build_issue(device_client, empty_stock) | {"employeeId": str(employee.id)}
+    send_movement(device_client, body, 409)
+
+    assert list_review_ids(admin_client, q="wrona") == [body["id"]]
 
 
 @pytest.mark.usefixtures("rejected_body", "movement_without_media")

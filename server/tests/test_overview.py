@@ -130,6 +130,14 @@ def test_unequipped_list_filters_by_department(admin_client, site, department, e
     assert len(rows) == expected_count
 
 
+def test_unequipped_list_filters_by_employee(admin_client, site):
+    _, expected_row, _ = list_items(admin_client, "unequipped-employees")
+
+    rows = list_items(admin_client, "unequipped-employees", employeeId=expected_row["id"])
+
+    assert rows == [expected_row]
+
+
 def test_overdue_figure_and_list_agree(admin_client, site):
     assert get_overview(admin_client)["overdueCount"] == 3
     assert list_assignments(admin_client, scope="overdue") == [

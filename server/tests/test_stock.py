@@ -162,6 +162,14 @@ def test_ledger_lists_changes_newest_first(admin_client, stock):
     ]
 
 
+def test_ledger_is_searched_by_item(admin_client, device_client, stock):
+    create_stock(device_client.point, create_item(name="Welding visor"))
+
+    entries = admin_client.get(f"/stock/entries?pointId={stock.point_id}&q=visor").json["items"]
+
+    assert [row["itemName"] for row in entries] == ["Welding visor"]
+
+
 @pytest.mark.usefixtures("stock")
 @pytest.mark.parametrize(
     "statement",

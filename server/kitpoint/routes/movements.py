@@ -4,7 +4,7 @@ from flask import Blueprint, Response, send_file
 
 from kitpoint.api.access import Access
 from kitpoint.api.routing import MEGABYTE, Reply, route
-from kitpoint.schemas.base import Page, PageQuery
+from kitpoint.schemas.base import Page, SearchQuery
 from kitpoint.schemas.movement_requests import MovementCreate
 from kitpoint.schemas.movements import (
     MediaReceipt,
@@ -67,7 +67,7 @@ def get_movement_media(movement_id: UUID, media_id: UUID, caller: Caller) -> Res
 
 
 @route(blueprint, "GET", "/movements/review", Access.ADMIN)
-def list_movements_for_review(query: PageQuery) -> Page[MovementSummary]:
+def list_movements_for_review(query: SearchQuery) -> Page[MovementSummary]:
     """List rejected movements and those whose media never arrived, oldest first."""
     return Page[MovementSummary].model_validate(review.list_movements_for_review(query))
 

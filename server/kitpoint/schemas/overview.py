@@ -87,6 +87,7 @@ class EmployeeSummary(Schema):
 
 class UnequippedEmployeesQuery(SearchQuery):
     department: Name | None = None
+    employee_id: UUID | None = None
 
 
 class KitGapResponse(Schema):

@@ -66,6 +66,7 @@ class StockEntryQuery(PageQuery):
     point_id: UUID
     item_id: UUID | None = None
     size: Name | None = None
+    q: SearchTerm = ""
 
 
 class StockEntryResponse(Schema):

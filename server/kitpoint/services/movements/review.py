@@ -9,10 +9,10 @@ from kitpoint.errors import ConflictError
 from kitpoint.extensions import db
 from kitpoint.models.movement import MEDIA_GRACE_PERIOD, Movement, MovementMedia, MovementStatus
 from kitpoint.models.operator import Operator
-from kitpoint.schemas.base import PageQuery
+from kitpoint.schemas.base import SearchQuery
 from kitpoint.services.audit import record_audit_entry
 from kitpoint.services.movements.application import apply_movement, publish_status
-from kitpoint.services.movements.listing import paginate_movements
+from kitpoint.services.movements.listing import build_employee_search_condition, paginate_movements
 from kitpoint.services.movements.lookup import lock_movement
 from kitpoint.services.movements.references import load_items, resolve_references
 from kitpoint.services.paging import PageResult
@@ -36,9 +36,12 @@ def build_review_condition() -> ColumnElement[bool]:
     )
 
 
-def list_movements_for_review(query: PageQuery) -> PageResult[Movement]:
+def list_movements_for_review(query: SearchQuery) -> PageResult[Movement]:
+    conditions = [build_review_condition()]
+    if query.q:
+        conditions.append(build_employee_search_condition(query.q))
     # Oldest first: a return can be applied only after the issue that it follows.
-    return paginate_movements([build_review_condition()], query, newest_first=False)
+    return paginate_movements(conditions, query, newest_first=False)
 
 
 def count_movements_for_review() -> int:

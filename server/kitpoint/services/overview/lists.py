@@ -67,6 +67,8 @@ def list_unequipped_employees(query: UnequippedEmployeesQuery) -> PageResult[Any
     employee_ids = select(KitGap.employee_id)
     if query.department is not None:
         employee_ids = employee_ids.filter_by(department_key=build_department_key(query.department))
+    if query.employee_id is not None:
+        employee_ids = employee_ids.filter_by(employee_id=query.employee_id)
     gaps = (
         select(KitGap.__table__, Item.name.label("item_name"))
         .join_from(KitGap, Item, Item.id == KitGap.item_id)

@@ -114,4 +114,6 @@ def list_stock_entries(query: StockEntryQuery) -> PageResult[Any]:
         statement = statement.where(StockEntry.item_id == query.item_id)
     if query.size:
         statement = statement.where(StockEntry.size == query.size)
+    if query.q:
+        statement = statement.where(build_search_filter(query.q, Item.search_text))
     return paginate_rows(statement, query, StockEntry.id, descending=True)
