@@ -1,6 +1,7 @@
 import os
 import subprocess
 import uuid
+from functools import partial
 from unittest.mock import Mock
 
 import pytest
@@ -13,6 +14,7 @@ from kitpoint.models.deletion_request import DeletionRequest
 from kitpoint.models.face import FaceConsent, FaceTemplate
 from kitpoint.tasks.erasure import erase_remaining_media
 from tests.sample_faces import build_photo
+from tests.support.client import run_concurrently
 from tests.support.employee_factories import create_employee
 from tests.support.faces import create_enrolled_employee, list_matched_ids, put_face
 from tests.support.movement_factories import (
@@ -110,6 +112,22 @@ def test_erasure_deletes_only_that_employees_files(admin_client, device_client, 
     erase_employee(admin_client, employee)
 
     assert list_files(media_directory) == other_files
+
+
+def test_uploads_concurrent_with_the_erasure_leave_no_file(
+    admin_client, device_client, media_directory
+):
+    body = build_issue(device_client, create_stock(device_client.point), photos=build_photos(5))
+    send_movement(device_client, body)
+    uploads = [
+        partial(upload_media, device_client, body["id"], photo["id"]) for photo in body["photos"]
+    ]
+    erasure = partial(admin_client.delete, f"/employees/{body['employeeId']}")
+
+    responses = run_concurrently([erasure, *uploads])
+
+    assert [response.status_code for response in responses] == [204] + [200] * len(uploads)
+    assert list_files(media_directory) == []
 
 
 def test_job_deletes_the_files_that_the_request_failed_to(

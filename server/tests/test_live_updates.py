@@ -33,7 +33,7 @@ def test_socket_without_a_valid_access_token_is_refused(connect_socket, auth):
     assert not connect_socket(auth).is_connected()
 
 
-def test_device_hears_only_of_its_own_point_and_itself(app, connect_socket, device_client):
+def test_device_receives_only_its_own_and_its_points_events(app, connect_socket, device_client):
     socket = connect_socket(device_client.get_socket_credentials())
 
     resources = list_heard_resources(
@@ -48,7 +48,7 @@ def test_device_hears_only_of_its_own_point_and_itself(app, connect_socket, devi
     assert resources == ["catalog", "stock"]
 
 
-def test_pending_device_hears_of_its_decision(app, connect_socket):
+def test_pending_device_receives_its_decision_event(app, connect_socket):
     client = create_client(create_operator(), create_device(status="pending"))
     socket = connect_socket(client.get_socket_credentials())
 
@@ -57,7 +57,7 @@ def test_pending_device_hears_of_its_decision(app, connect_socket):
     assert resources == ["device"]
 
 
-def test_administrator_hears_of_every_point(app, connect_socket, admin_client):
+def test_administrator_receives_the_events_of_every_point(app, connect_socket, admin_client):
     socket = connect_socket(admin_client.get_socket_credentials())
 
     assert list_heard_resources(app, socket, Change("stock", create_point().id)) == ["stock"]

@@ -13,6 +13,7 @@ from tests.support.movement_factories import (
     count_rows,
     create_assignment,
     create_stock,
+    get_issued_assignment,
     post_movement,
     send_movement,
     upload_media,
@@ -152,3 +153,16 @@ def test_reversal_assigns_nothing_to_a_deleted_employee(admin_client, device_cli
     admin_client.post(f"/movements/{movement.id}/reverse", json={"reason": "Wrong person"})
 
     assert (movement.status, assignment.status) == ("reversed", "returned")
+
+
+def test_issue_returned_after_the_deletion_cannot_be_reversed(
+    admin_client, device_client, employee, stock
+):
+    issue = send_movement(device_client, build_issue(device_client, stock, employee))
+    queued_return = build_return(device_client, get_issued_assignment(issue))
+    delete_employee(admin_client, employee)
+    send_movement(device_client, queued_return)
+
+    response = admin_client.post(f"/movements/{issue.id}/reverse", json={"reason": "Wrong person"})
+
+    assert (response.status_code, stock.qty) == (409, 10)

@@ -37,7 +37,7 @@ indexes = st.integers(0, 11)
 quantities = st.integers(1, 3)
 
 
-def pick(values, index):
+def get_cyclic_element(values, index):
     return values[index % len(values)]
 
 
@@ -72,9 +72,11 @@ class SiteMachine(RuleBasedStateMachine):
 
     @rule(row=indexes, employee=indexes, qty=quantities, is_online=st.booleans())
     def issue_item(self, row, employee, qty, is_online):
-        client, stock = pick(self.stock_rows, row)
+        client, stock = get_cyclic_element(self.stock_rows, row)
         self.hand_over(
-            client, build_issue(client, stock, pick(self.employees, employee), qty), is_online
+            client,
+            build_issue(client, stock, get_cyclic_element(self.employees, employee), qty),
+            is_online,
         )
 
     @rule(
@@ -85,10 +87,10 @@ class SiteMachine(RuleBasedStateMachine):
         is_online=st.booleans(),
     )
     def return_item(self, row, held, qty, condition, is_online):
-        client, _stock = pick(self.stock_rows, row)
+        client, _stock = get_cyclic_element(self.stock_rows, row)
         if assignments := self.list_active_assignments():
             body = build_return(
-                client, pick(assignments, held), condition, qty, photos=build_photos()
+                client, get_cyclic_element(assignments, held), condition, qty, photos=build_photos()
             )
             self.hand_over(client, body, is_online)
 
@@ -96,16 +98,18 @@ class SiteMachine(RuleBasedStateMachine):
         row=indexes, held=indexes, reason=st.sampled_from(["size", "worn"]), is_online=st.booleans()
     )
     def exchange_item(self, row, held, reason, is_online):
-        client, stock = pick(self.stock_rows, row)
+        client, stock = get_cyclic_element(self.stock_rows, row)
         if assignments := self.list_active_assignments():
             self.hand_over(
-                client, build_exchange(client, pick(assignments, held), stock, reason), is_online
+                client,
+                build_exchange(client, get_cyclic_element(assignments, held), stock, reason),
+                is_online,
             )
 
     @precondition(lambda self: self.handovers)
     @rule(index=indexes)
     def send_or_resend_movement(self, index):
-        client, body = pick(self.handovers, index)
+        client, body = get_cyclic_element(self.handovers, index)
         response = post_movement(client, body)
         assert (
             response.status_code in {200, 201} or response.json["details"]["status"] == "rejected"
@@ -114,7 +118,7 @@ class SiteMachine(RuleBasedStateMachine):
     @precondition(lambda self: self.handovers)
     @rule(index=indexes, action=st.sampled_from(["reverse", "apply", "dismiss"]))
     def decide_movement(self, index, action):
-        _client, body = pick(self.handovers, index)
+        _client, body = get_cyclic_element(self.handovers, index)
         response = self.admin_client.post(
             f"/movements/{body['id']}/{action}", json={"reason": "Mistake"}
         )
@@ -126,12 +130,12 @@ class SiteMachine(RuleBasedStateMachine):
         qty=quantities,
     )
     def record_entry(self, row, entry_type, qty):
-        _client, stock = pick(self.stock_rows, row)
+        _client, stock = get_cyclic_element(self.stock_rows, row)
         assert post_stock_entry(self.admin_client, stock, entry_type, qty).status_code in {201, 409}
 
     @rule(row=indexes, qty=quantities)
     def transfer_stock(self, row, qty):
-        source_client, stock = pick(self.stock_rows, row)
+        source_client, stock = get_cyclic_element(self.stock_rows, row)
         [destination] = [client.point for client in self.clients if client is not source_client]
         response = post_stock_entry(
             self.admin_client, stock, "transfer", qty, destinationPointId=str(destination.id)
@@ -142,8 +146,10 @@ class SiteMachine(RuleBasedStateMachine):
     @precondition(lambda self: len(self.handovers) >= 3)
     @rule(employee=indexes)
     def delete_employee(self, employee):
-        response = self.admin_client.delete(f"/employees/{pick(self.employees, employee).id}")
-        assert response.status_code < 500
+        response = self.admin_client.delete(
+            f"/employees/{get_cyclic_element(self.employees, employee).id}"
+        )
+        assert response.status_code == 204
 
     @invariant()
     def check_levels_equal_the_ledger_and_are_not_negative(self):

@@ -37,7 +37,7 @@ def get_device_room(device_id: UUID) -> str:
 
 
 def list_subscribed_rooms(caller: Caller) -> list[str]:
-    """A device in any status subscribes: it must hear of its approval, and events hold no data."""
+    """A device in any status subscribes: it needs its approval event, and no event holds data."""
     rooms = [ADMIN_ROOM] if caller.is_admin else []
     if device := caller.device:
         rooms += [SITE_ROOM, get_point_room(device.point_id), get_device_room(device.id)]

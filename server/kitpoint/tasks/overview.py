@@ -4,7 +4,7 @@ from celery.schedules import crontab
 from kitpoint.services.overview.findings import refresh_findings
 from kitpoint.transactions import commit_transaction
 
-# Every reader refreshes the findings too. This only spares it the pass that each new day needs.
+# Every reader refreshes the findings too. This task precomputes each new day's full pass.
 BEAT_SCHEDULE = {
     "refresh-overview-findings": {
         "task": "kitpoint.tasks.overview.refresh_overview_findings",

@@ -7,7 +7,7 @@ from sqlalchemy import select
 from kitpoint.errors import ConflictError
 from kitpoint.extensions import db
 from kitpoint.models.assignment import Assignment, AssignmentClosure, AssignmentStatus
-from kitpoint.models.movement import LineDirection, Movement, MovementStatus
+from kitpoint.models.movement import LineDirection, Movement, MovementLine, MovementStatus
 from kitpoint.models.operator import Operator
 from kitpoint.models.stock import StockEntryType
 from kitpoint.services.movements.application import publish_effects
@@ -22,14 +22,13 @@ def reverse_movement(operator: Operator, movement_id: UUID, reason: str) -> Move
     if movement.status != MovementStatus.APPLIED:
         message = f"Movement {movement.id} is {movement.status}, not applied."
         raise ConflictError("movement_not_applied", message)
-    issued_assignments = load_issued_assignments(movement)
-    check_no_dependent_movement(issued_assignments)
+    check_no_dependent_movement(movement)
     try:
         change_stock(movement, StockEntryType.REVERSAL, operator.id)
     except OutOfStockError as error:
         raise ConflictError("reversal_out_of_stock", error.message, error.details) from None
 
-    for assignment in issued_assignments:
+    for assignment in load_issued_assignments(movement):
         assignment.qty = 0
         assignment.status = AssignmentStatus.REVERSED
     if not movement.is_employee_deleted:
@@ -40,21 +39,30 @@ def reverse_movement(operator: Operator, movement_id: UUID, reason: str) -> Move
     return movement
 
 
+def list_issued_ids(movement: Movement) -> list[UUID]:
+    return [line.id for line in movement.lines if line.direction == LineDirection.OUT]
+
+
 def load_issued_assignments(movement: Movement) -> list[Assignment]:
-    line_ids = [line.id for line in movement.lines if line.direction == LineDirection.OUT]
     statement = select(Assignment).where(
-        Assignment.id.in_(line_ids), Assignment.employee_id == movement.employee_id
+        Assignment.id.in_(list_issued_ids(movement)), Assignment.employee_id == movement.employee_id
     )
     return list(db.session.scalars(statement))
 
 
-def check_no_dependent_movement(issued_assignments: list[Assignment]) -> None:
+def check_no_dependent_movement(movement: Movement) -> None:
+    issued_ids = list_issued_ids(movement)
+    # A deleted employee's return has a line but no closure; a replaced consumable has the reverse.
+    has_line = Movement.lines.any(MovementLine.assignment_id.in_(issued_ids))
+    has_closure = Movement.id.in_(
+        select(AssignmentClosure.movement_id).where(AssignmentClosure.assignment_id.in_(issued_ids))
+    )
     dependent_id = db.session.scalar(
         select(Movement.id)
-        .join(AssignmentClosure, AssignmentClosure.movement_id == Movement.id)
         .where(
-            AssignmentClosure.assignment_id.in_([issued.id for issued in issued_assignments]),
+            Movement.employee_id == movement.employee_id,
             Movement.status == MovementStatus.APPLIED,
+            has_line | has_closure,
         )
         .limit(1)
     )
