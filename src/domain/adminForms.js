@@ -1,9 +1,12 @@
 import {number, object, string} from 'yup';
 import {ONE_SIZE} from '../formatting/text';
+import {
+  codeSchema,
+  emailSchema,
+  MAX_CODE_LENGTH,
+  nameSchema,
+} from './fieldSchemas';
 
-const MAX_NAME_LENGTH = 200;
-const MAX_CODE_LENGTH = 64;
-const MAX_EMAIL_LENGTH = 254;
 const MAX_TEXT_LENGTH = 4000;
 const MAX_SIZE_COUNT = 50;
 const MAX_LIFESPAN_DAYS = 36500;
@@ -11,7 +14,7 @@ const MAX_LIFESPAN_DAYS = 36500;
 const SIZE_SEPARATOR_PATTERN = /;|,(?=\s|$)/;
 const HALF_SIZE_PATTERN = /^\d+,5$/;
 
-const requireText = maxLength => string().trim().required().max(maxLength);
+const textSchema = string().trim().max(MAX_TEXT_LENGTH);
 
 /**
  * @typedef {object} RecordForm
@@ -48,8 +51,8 @@ export function listNamedSizes({sizes}) {
 /** @type {RecordForm} */
 export const itemForm = {
   schema: object({
-    name: requireText(MAX_NAME_LENGTH),
-    sku: requireText(MAX_CODE_LENGTH),
+    name: nameSchema.required(),
+    sku: codeSchema.required(),
     sizes: string()
       .test(
         'sizeCount',
@@ -60,7 +63,7 @@ export const itemForm = {
         parseSizes(text).every(size => size.length <= MAX_CODE_LENGTH),
       ),
     lifespanDays: number().required().integer().min(1).max(MAX_LIFESPAN_DAYS),
-    certificateNumber: string().trim().max(MAX_CODE_LENGTH),
+    certificateNumber: codeSchema,
   }),
   toValues: item => ({
     name: item?.name ?? '',
@@ -94,8 +97,8 @@ const requirePairedCoordinate = (otherName, limit) =>
 /** @type {RecordForm} */
 export const pointForm = {
   schema: object({
-    name: requireText(MAX_NAME_LENGTH),
-    code: requireText(MAX_CODE_LENGTH),
+    name: nameSchema.required(),
+    code: codeSchema.required(),
     lat: requirePairedCoordinate('lng', 90),
     lng: requirePairedCoordinate('lat', 180),
   }),
@@ -111,8 +114,8 @@ export const pointForm = {
 /** @type {RecordForm} */
 export const operatorForm = {
   schema: object({
-    name: requireText(MAX_NAME_LENGTH),
-    email: requireText(MAX_EMAIL_LENGTH).email(),
+    name: nameSchema.required(),
+    email: emailSchema.required(),
   }),
   toValues: ({name = '', email = '', role = 'operator'} = {}) => ({
     name,
@@ -125,10 +128,10 @@ export const operatorForm = {
 /** @type {RecordForm} */
 export const organisationForm = {
   schema: object({
-    name: requireText(MAX_NAME_LENGTH),
-    declarationText: requireText(MAX_TEXT_LENGTH),
-    returnDeclarationText: requireText(MAX_TEXT_LENGTH),
-    consentText: requireText(MAX_TEXT_LENGTH),
+    name: nameSchema.required(),
+    declarationText: textSchema.required(),
+    returnDeclarationText: textSchema.required(),
+    consentText: textSchema.required(),
   }),
   toValues: organisation => ({
     name: organisation.name,

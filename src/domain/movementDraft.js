@@ -4,6 +4,7 @@ import {hasIdleTimeoutElapsed} from './idleTime';
 import {createId} from './ids';
 import {findItem, getDefaultSize, listKitGaps} from './kit';
 
+export const MOVEMENT_TYPES = ['issue', 'return', 'exchange'];
 export const WIZARD_STEPS = ['items', 'photos', 'signature', 'review'];
 export const RETURN_CONDITIONS = ['good', 'damaged', 'lost'];
 export const EXCHANGE_REASONS = ['size', 'worn', 'damage', 'expired', 'lost'];

@@ -1,9 +1,10 @@
 import * as yup from 'yup';
+import {nameSchema} from './fieldSchemas';
 
 export const MAX_REQUIRED_QTY = 10;
 
 export const newDepartmentSchema = yup.object({
-  department: yup.string().trim().required().max(200),
+  department: nameSchema.required(),
   items: yup.array().min(1, 'too_few'),
 });
 

@@ -1,13 +1,12 @@
 import {object, string} from 'yup';
+import {emailSchema} from './fieldSchemas';
 import {parseServerUrl} from './serverUrl';
 
 export const CODE_LENGTH = 6;
 export const RESEND_DELAY_MS = 30_000;
 
-const MAX_EMAIL_LENGTH = 254;
-
 export const signInSchema = object({
-  email: string().trim().required().email().max(MAX_EMAIL_LENGTH),
+  email: emailSchema.required(),
 });
 
 /** A failed rule's message is the code of the error that `parseServerUrl` threw. */

@@ -44,3 +44,11 @@ export function filterStockSummaries(
       normalizeSearchText(`${name} ${sku}`).includes(term),
   );
 }
+
+/** Returns the low levels of active items, each with its `item`, lowest quantity first. */
+export function listLowLevels(pointStock) {
+  return summarizeStock(pointStock)
+    .flatMap(item => item.levels.map(level => ({...level, item})))
+    .filter(level => level.isLow)
+    .sort((first, second) => first.qty - second.qty);
+}

@@ -1,12 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {useToday} from '../formatting';
-import {useShareDownload} from './serverQueries';
-
-const MIME_TYPES = {
-  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
-  csv: 'text/csv',
-  pdf: 'application/pdf',
-};
+import {useShareDownload} from './sharing';
 
 export const EXPORT_FORMATS = ['xlsx', 'csv'];
 
@@ -22,7 +16,6 @@ function useShareReport() {
         path,
         query: {...query, language: i18n.language},
         fileName: `${name}-${today}.${extension}`,
-        mimeType: MIME_TYPES[extension],
       },
       options,
     );

@@ -2,11 +2,10 @@ import {useMutation} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {usePlatform, useServices} from '../context/ServicesContext';
 import {checkImportFileSize} from '../domain/imports';
-import {useServerMutation, useShareDownload} from './serverQueries';
+import {useServerMutation} from './serverQueries';
+import {useShareDownload} from './sharing';
 
 const IMPORT_TIMEOUT_MS = 120000;
-const XLSX_TYPE =
-  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
 async function uploadFile(api, kind, file, dryRun) {
   checkImportFileSize(file);
@@ -45,7 +44,6 @@ export function useShareImportTemplate(kind) {
       path: `/imports/${kind}/template`,
       query: {language: i18n.language},
       fileName: `${t(`kinds.${kind}`)}.xlsx`,
-      mimeType: XLSX_TYPE,
     });
   return {shareTemplate, isPending, error};
 }

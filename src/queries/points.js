@@ -2,6 +2,7 @@ import {useMutation} from '@tanstack/react-query';
 import {usePlatform} from '../context/ServicesContext';
 import {useRecord, useSaveRecord} from './records';
 import {usePagedList} from './serverQueries';
+import {shareTemporaryFile} from './sharing';
 
 export function usePoints({q, active} = {}) {
   return usePagedList({
@@ -21,16 +22,15 @@ export function useSavePoint(id) {
 
 /** `mutate(renderPng)` opens the share sheet with the base64 PNG that `renderPng` resolves to. */
 export function useSharePointQrCode(point) {
-  const {files, share} = usePlatform();
+  const platform = usePlatform();
   return useMutation({
     mutationFn: async renderPng => {
       const fileName = `kitpoint-${point.code.replace(/[^\w-]+/g, '-')}.png`;
-      const uri = await files.writeTemporary(fileName, await renderPng());
-      try {
-        await share.shareFile({uri, fileName, mimeType: 'image/png'});
-      } finally {
-        await files.discardTemporary(uri);
-      }
+      const uri = await platform.files.writeTemporary(
+        fileName,
+        await renderPng(),
+      );
+      await shareTemporaryFile(platform, {uri, fileName});
     },
   });
 }

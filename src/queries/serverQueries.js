@@ -94,18 +94,3 @@ export function useServerImage(path) {
     gcTime: 0,
   });
 }
-
-/** Downloads {path, query, fileName, mimeType} and opens the share sheet. */
-export function useShareDownload() {
-  const {api, platform} = useServices();
-  return useMutation({
-    mutationFn: async ({path, query, fileName, mimeType}) => {
-      const uri = await api.downloadFile({path, query, fileName});
-      try {
-        await platform.share.shareFile({uri, fileName, mimeType});
-      } finally {
-        await platform.files.discardTemporary(uri);
-      }
-    },
-  });
-}

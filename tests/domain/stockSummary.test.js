@@ -1,5 +1,6 @@
 import {
   filterStockSummaries,
+  listLowLevels,
   summarizeStock,
 } from '../../src/domain/stockSummary';
 import {buildItem, buildStock} from '../support/builders';
@@ -63,3 +64,12 @@ test.each(['OCULOS', 'eye-2'])(
     ]);
   },
 );
+
+test('an empty size that left the catalog is not listed as low', () => {
+  const item = buildItem({sizes: ['M']});
+  const stock = ['M', 'L'].map(size =>
+    buildStock(item, {size, qty: 0, minimumQty: 2}),
+  );
+
+  expect(listLowLevels({items: [item], stock})).toMatchObject([{size: 'M'}]);
+});

@@ -1,11 +1,8 @@
 import {act, renderHook, waitFor} from '@testing-library/react-native';
 import {ServicesProvider} from '../../src/context/ServicesProvider';
 import {usePointStock} from '../../src/queries/roster';
-import {
-  usePagedList,
-  useServerMutation,
-  useShareDownload,
-} from '../../src/queries/serverQueries';
+import {usePagedList, useServerMutation} from '../../src/queries/serverQueries';
+import {useShareDownload} from '../../src/queries/sharing';
 import {startTerminal} from '../support/startTerminal';
 
 let terminal;
@@ -99,7 +96,9 @@ test('a downloaded file is deleted after it was shared', async () => {
     events.push(['deleted', file]);
   const result = renderWithServices(useShareDownload);
 
-  act(() => result.current.mutate({path: '/exports/stock'}));
+  act(() =>
+    result.current.mutate({path: '/exports/stock', fileName: 'stock.csv'}),
+  );
 
   await waitFor(() => expect(result.current.isSuccess).toBe(true));
   expect(events).toEqual([

@@ -15,6 +15,12 @@ const INSETS = {top: 47, right: 0, bottom: 34, left: 0};
 
 const Stack = createNativeStackNavigator();
 
+// The real services, queries and animations update the screens from timers, at moments that no
+// act() call can enclose. Testing Library turns the flag on again inside its own calls.
+beforeAll(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 export function resizeWindow(window) {
   act(() => Dimensions.set({window, screen: window}));
 }

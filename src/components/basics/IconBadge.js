@@ -21,7 +21,7 @@ export const MOVEMENT_TYPE_BADGES = {
   exchange: {icon: 'swap-horizontal', tone: 'exchange'},
 };
 
-/** An icon on a tinted ground, or on a solid one when `accent` names a theme accent. */
+/** An icon on a tinted background, or on a solid one when `accent` names a theme accent. */
 export function IconBadge({
   icon,
   tone = 'primary',
@@ -31,7 +31,7 @@ export function IconBadge({
   style,
 }) {
   const theme = useAppTheme();
-  const groundStyle = {
+  const shapeStyle = {
     width: size,
     height: size,
     borderRadius: shape === 'circle' ? size / 2 : radius.control,
@@ -40,7 +40,7 @@ export function IconBadge({
       : theme.tones[tone].background,
   };
   return (
-    <View style={[styles.badge, groundStyle, style]}>
+    <View style={[styles.badge, shapeStyle, style]}>
       <Icon
         name={icon}
         size={Math.round(size * 0.54)}

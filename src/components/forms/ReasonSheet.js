@@ -1,14 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import {object, string} from 'yup';
+import {object} from 'yup';
 
+import {reasonSchema} from '../../domain/fieldSchemas';
 import {TextField} from './fields';
 import {FormSheet} from './FormSheet';
 
-const MAX_REASON_LENGTH = 500;
-
-const reasonSchema = object({
-  reason: string().trim().required().max(MAX_REASON_LENGTH),
-});
+const formSchema = object({reason: reasonSchema.required()});
 
 /** Asks for the reason of an action, and calls `onConfirm(reason)`. */
 export function ReasonSheet({
@@ -22,7 +19,7 @@ export function ReasonSheet({
   return (
     <FormSheet
       initialValues={{reason: ''}}
-      validationSchema={reasonSchema}
+      validationSchema={formSchema}
       submitLabel={confirmLabel}
       onSubmit={({reason}) => onConfirm(reason.trim())}
       {...sheetProps}>

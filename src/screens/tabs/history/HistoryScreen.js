@@ -14,13 +14,12 @@ import {
   createDefaultPeriod,
   resolvePeriod,
 } from '../../../domain/historyPeriod';
+import {MOVEMENT_TYPES} from '../../../domain/movementDraft';
 import {useFormat, useToday} from '../../../formatting';
 import {useHistory} from '../../../queries/history';
 import {useSyncOnRefetch} from '../../../queries/useSyncOnRefetch';
 import {selectSyncStatus} from '../../../store/syncSlice';
 import {MovementDetail} from './MovementDetail';
-
-const MOVEMENT_TYPES = ['issue', 'return', 'exchange'];
 
 function useDayRange() {
   const today = useToday();

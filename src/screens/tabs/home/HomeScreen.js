@@ -1,12 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Banner, Column, Row, Screen} from '../../../components';
+import {listLowLevels} from '../../../domain/stockSummary';
+import {usePointStock} from '../../../queries/roster';
 import {useSyncNow} from '../../../queries/sync';
 import {useIsWide} from '../../../theme';
 import {useResumeDraft} from '../../movement/useResumeDraft';
 import {HomeHeader} from './HomeHeader';
 import {IdentifyCard} from './IdentifyCard';
-import {LowStockSection, useLowStockRows} from './LowStockSection';
+import {LowStockSection} from './LowStockSection';
 import {SyncBanners} from './SyncStatus';
 import {TodayCounts, TodayMovements} from './TodaySections';
 
@@ -14,7 +16,8 @@ export function HomeScreen({navigation}) {
   const {t} = useTranslation('home');
   const isWide = useIsWide();
   const syncNow = useSyncNow();
-  const lowStockRows = useLowStockRows();
+  const pointStock = usePointStock().data;
+  const lowStockRows = pointStock ? listLowLevels(pointStock) : [];
   useResumeDraft();
 
   const summary = (

@@ -7,21 +7,9 @@ import {
   SectionHeader,
   StatusPill,
 } from '../../../components';
-import {isLowStock} from '../../../domain/stock';
 import {joinParts, useFormat} from '../../../formatting';
-import {usePointStock} from '../../../queries/roster';
 
 const MAX_ROW_COUNT = 5;
-
-/** Returns the low stock rows of active items, each with its `item`, lowest quantity first. */
-export function useLowStockRows() {
-  const {items = [], stock = []} = usePointStock().data ?? {};
-  return stock
-    .filter(isLowStock)
-    .map(row => ({...row, item: items.find(item => item.id === row.itemId)}))
-    .filter(row => row.item?.active)
-    .sort((first, second) => first.qty - second.qty);
-}
 
 export function LowStockSection({rows}) {
   const {t} = useTranslation('home');

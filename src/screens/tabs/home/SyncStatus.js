@@ -2,38 +2,41 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {Banner, StatusPill} from '../../../components';
+import {summarizeSyncStatus} from '../../../domain/syncState';
 import {getErrorMessage} from '../../../formatting';
 import {useSyncNow} from '../../../queries/sync';
 import {selectSyncStatus} from '../../../store/syncSlice';
 
-function getPillProps({isOnline, pendingCount, failedCount, errorCode}, t) {
-  if (pendingCount > 0) {
-    const icon = isOnline ? 'cloud-upload-outline' : 'cloud-off-outline';
-    return {
+function getPillProps(status, t) {
+  const {isOnline, pendingCount, failedCount} = status;
+  const pills = {
+    pending: {
       tone: 'warning',
-      icon,
+      icon: isOnline ? 'cloud-upload-outline' : 'cloud-off-outline',
       label: t('sync.pending', {count: pendingCount}),
-    };
-  }
-  if (failedCount > 0) {
-    return {
+    },
+    failed: {
       tone: 'error',
       icon: 'alert-circle-outline',
       label: t('sync.failed', {count: failedCount}),
-    };
-  }
-  if (!isOnline || errorCode) {
-    return {
+    },
+    offline: {
       tone: 'warning',
       icon: 'cloud-off-outline',
-      label: isOnline ? t('sync.delayed') : t('sync.offline'),
-    };
-  }
-  return {
-    tone: 'success',
-    icon: 'cloud-check-outline',
-    label: t('sync.synced'),
+      label: t('sync.offline'),
+    },
+    delayed: {
+      tone: 'warning',
+      icon: 'cloud-off-outline',
+      label: t('sync.delayed'),
+    },
+    synced: {
+      tone: 'success',
+      icon: 'cloud-check-outline',
+      label: t('sync.synced'),
+    },
   };
+  return pills[summarizeSyncStatus(status)];
 }
 
 export function SyncPill({style}) {

@@ -1,40 +1,37 @@
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {IconBadge, IconButton, InlineError, ListRow} from '../../../components';
+import {summarizeSyncStatus} from '../../../domain/syncState';
 import {getErrorMessage, useFormat} from '../../../formatting';
 import {useSyncNow} from '../../../queries/sync';
 import {selectSyncStatus} from '../../../store/syncSlice';
 
-function describeSyncStatus(
-  {isOnline, pendingCount, failedCount, errorCode},
-  t,
-) {
-  if (pendingCount > 0) {
-    return {
+function describeSyncStatus(status, t) {
+  const disconnected = {
+    icon: 'cloud-off-outline',
+    tone: 'warning',
+    title: t('sync.disconnected'),
+  };
+  const descriptions = {
+    pending: {
       icon: 'cloud-clock-outline',
       tone: 'warning',
-      title: t('sync.pending', {count: pendingCount}),
-    };
-  }
-  if (failedCount > 0) {
-    return {
+      title: t('sync.pending', {count: status.pendingCount}),
+    },
+    failed: {
       icon: 'cloud-alert-outline',
       tone: 'error',
-      title: t('history:failedCount', {count: failedCount}),
-    };
-  }
-  if (!isOnline || errorCode) {
-    return {
-      icon: 'cloud-off-outline',
-      tone: 'warning',
-      title: t('sync.disconnected'),
-    };
-  }
-  return {
-    icon: 'cloud-check-outline',
-    tone: 'success',
-    title: t('sync.synced'),
+      title: t('history:failedCount', {count: status.failedCount}),
+    },
+    offline: disconnected,
+    delayed: disconnected,
+    synced: {
+      icon: 'cloud-check-outline',
+      tone: 'success',
+      title: t('sync.synced'),
+    },
   };
+  return descriptions[summarizeSyncStatus(status)];
 }
 
 export function SyncRow() {
