@@ -4,12 +4,13 @@ import {CategoryIcon, Icon, ListRow, StatusPill} from '../../../components';
 import {getTotalStockQty} from '../../../domain/issueOptions';
 import {createThemedStyles, radius} from '../../../theme';
 
-/** A catalog item and its stock. Pressing it adds the item, unless it is out of stock. */
-export function CatalogRow({equipment, item, isRequired, onAdd}) {
+/** A catalog item and its stock. Pressing it adds the item, unless `isAdded` or out of stock. */
+export function CatalogRow({equipment, item, isRequired, isAdded, onAdd}) {
   const {t} = useTranslation('movement');
   const styles = useStyles();
   const stockQty = getTotalStockQty(equipment.stock, item);
   const isInStock = stockQty > 0;
+  const canAdd = isInStock && !isAdded;
 
   return (
     <ListRow
@@ -22,16 +23,22 @@ export function CatalogRow({equipment, item, isRequired, onAdd}) {
       }
       subtitleColor={isInStock ? 'secondary' : 'error'}
       trailing={
-        isRequired && <StatusPill tone="warning" label={t('items.required')} />
+        isAdded ? (
+          <StatusPill tone="primary" icon="check" label={t('items.added')} />
+        ) : (
+          isRequired && (
+            <StatusPill tone="warning" label={t('items.required')} />
+          )
+        )
       }
       mark={
-        isInStock && (
+        canAdd && (
           <View style={styles.addMark}>
             <Icon name="plus" color="primary" />
           </View>
         )
       }
-      onPress={isInStock ? onAdd : undefined}
+      onPress={canAdd ? onAdd : undefined}
     />
   );
 }

@@ -69,11 +69,12 @@ function EmptyCatalog({isFiltered}) {
   );
 }
 
-/** The catalog. An option that has a line is shown as that line's card. */
-function OptionList({wizard, options, emptyState}) {
+/** The catalog. With `hasLineCards`, an item that has a line is shown as that line's card. */
+function OptionList({wizard, options, hasLineCards, isFiltered}) {
   const dispatch = useDispatch();
   const {draft, equipment} = wizard;
-  const isGroupEdge = option => !option || Boolean(option.line);
+  const isGroupEdge = option =>
+    !option || (hasLineCards && Boolean(option.line));
 
   function addLine({item, missingQty}) {
     const line = createOutLine(equipment.employee, item, missingQty);
@@ -82,7 +83,7 @@ function OptionList({wizard, options, emptyState}) {
 
   function renderOption({item: option, index}) {
     const {item, line, missingQty} = option;
-    if (line) {
+    if (line && hasLineCards) {
       return <IssueLineCard wizard={wizard} line={line} />;
     }
     const isLast = isGroupEdge(options[index + 1]);
@@ -93,6 +94,7 @@ function OptionList({wizard, options, emptyState}) {
             equipment={equipment}
             item={item}
             isRequired={missingQty > 0}
+            isAdded={Boolean(line)}
             onAdd={() => addLine(option)}
           />
         </GroupedRow>
@@ -108,7 +110,7 @@ function OptionList({wizard, options, emptyState}) {
       initialNumToRender={15}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      ListEmptyComponent={emptyState}
+      ListEmptyComponent={<EmptyCatalog isFiltered={isFiltered} />}
     />
   );
 }
@@ -154,7 +156,6 @@ export function IssueItemsStep({wizard}) {
     searchText,
   });
 
-  const isFiltered = Boolean(searchText);
   const catalog = (
     <>
       <SearchField
@@ -164,12 +165,9 @@ export function IssueItemsStep({wizard}) {
       />
       <OptionList
         wizard={wizard}
-        options={isWide ? options.filter(option => !option.line) : options}
-        emptyState={
-          isFiltered || options.length === 0 ? (
-            <EmptyCatalog isFiltered={isFiltered} />
-          ) : null
-        }
+        options={options}
+        hasLineCards={!isWide}
+        isFiltered={Boolean(searchText)}
       />
     </>
   );
