@@ -75,7 +75,7 @@ describe('the list', () => {
 
 describe('the form', () => {
   test('sends a badge number with its leading zeros', async () => {
-    const {server} = await openEmployeeList([]);
+    const {server} = await openEmployeeList([MARTA]);
 
     await submitNewEmployee({name: 'Ana Costa', badgeNo: '007'});
 
@@ -85,7 +85,7 @@ describe('the form', () => {
   });
 
   test('does not send a blank name', async () => {
-    const {server} = await openEmployeeList([]);
+    const {server} = await openEmployeeList([MARTA]);
 
     await submitNewEmployee({name: '  ', badgeNo: '007'});
 
@@ -94,7 +94,7 @@ describe('the form', () => {
   });
 
   test('shows that a badge number is in use', async () => {
-    await openEmployeeList([], {
+    await openEmployeeList([MARTA], {
       'POST /employees': () =>
         replyWithError(409, 'already_exists', {
           fields: {badgeNo: 'already_exists'},
