@@ -136,7 +136,7 @@ export function createBinding({
     }
   }
 
-  async function forgetServer() {
+  async function clearServerData() {
     await credentials.saveDeviceToken(null);
     await saveDevice(null);
     await storage.write(deleteMetadata);
@@ -151,6 +151,6 @@ export function createBinding({
     cancelUnbindRequest: () =>
       changeDevice(api.delete, '/devices/{deviceId}/unbind-request'),
     handleRefusal,
-    forgetServer,
+    clearServerData,
   };
 }

@@ -41,7 +41,7 @@ export function createLocation({platform: {location, settingsStorage}}) {
   }
 
   /** Keeps the fix recent until the returned function is called. */
-  function keepWarm() {
+  function startUpdates() {
     prepare();
     const timer = setInterval(prepare, REFRESH_INTERVAL_MS);
     return () => clearInterval(timer);
@@ -49,7 +49,7 @@ export function createLocation({platform: {location, settingsStorage}}) {
 
   return {
     prepare,
-    keepWarm,
+    startUpdates,
     getCoordinates: () => getCoordinates(lastFix, Date.now()),
   };
 }

@@ -37,7 +37,7 @@ export function createSession({
     const serverUrl = parseServerUrl(text, config);
     if (serverUrl !== selectServerUrl(store.getState())) {
       await credentials.saveSession(null);
-      await binding.forgetServer();
+      await binding.clearServerData();
       await runStorageOperation(() =>
         settingsStorage.setItem(SERVER_URL_KEY, serverUrl),
       );

@@ -1,6 +1,5 @@
 import {Modal} from 'react-native';
-
-const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
+import {MODAL_ORIENTATIONS} from '../layout/modalOrientations';
 
 /** Covers the screen with a camera, which is mounted only while `visible`. */
 export function CameraModal({visible, onClose, children}) {
@@ -12,7 +11,7 @@ export function CameraModal({visible, onClose, children}) {
       aria-label={children.props.title}
       statusBarTranslucent
       navigationBarTranslucent
-      supportedOrientations={ORIENTATIONS}
+      supportedOrientations={MODAL_ORIENTATIONS}
       onRequestClose={onClose}>
       {children}
     </Modal>

@@ -13,11 +13,11 @@ import {
 import {Text} from '../basics/Text';
 import {IconButton} from '../buttons/IconButton';
 import {Row} from '../layout/Flex';
+import {MODAL_ORIENTATIONS} from '../layout/modalOrientations';
 import {GroupedRowContext} from '../lists/ListRow';
 
 const SLIDE_DISTANCE = 240;
 const SLIDE_MS = 180;
-const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
 
 // RBSheet can only animate to a fixed height, and these sheets are as high as their content.
 function useSlideInMargin() {
@@ -77,7 +77,7 @@ function OpenSheet({
         'aria-label': label,
         statusBarTranslucent: true,
         navigationBarTranslucent: true,
-        supportedOrientations: ORIENTATIONS,
+        supportedOrientations: MODAL_ORIENTATIONS,
       }}
       customAvoidingViewProps={{behavior: 'padding'}}
       customStyles={{

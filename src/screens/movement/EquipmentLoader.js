@@ -16,7 +16,7 @@ export function EquipmentLoader({employeeId, onLeave, children}) {
   const calendar = useCalendar();
 
   // Confirm never waits for a fix, so one is fetched ahead of it.
-  useEffect(() => location.keepWarm(), [location]);
+  useEffect(() => location.startUpdates(), [location]);
 
   if (query.data) {
     return children({...query.data, calendar});

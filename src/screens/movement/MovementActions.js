@@ -9,7 +9,7 @@ import {
 export function MovementActions({equipment, selected, onStart}) {
   const {t} = useTranslation('movement');
   const {employee, assignments} = equipment;
-  const holdsNothing = assignments.length === 0;
+  const hasNoAssignments = assignments.length === 0;
   const hasSeveralSelected = selected.length > 1;
   // With only one assignment there is nothing to choose.
   const targets = assignments.length === 1 ? assignments : selected;
@@ -25,13 +25,13 @@ export function MovementActions({equipment, selected, onStart}) {
         <Button
           variant="secondary"
           label={t('actions.return')}
-          disabled={holdsNothing}
+          disabled={hasNoAssignments}
           onPress={() => onStart('return', targets.map(createReturnLine))}
         />
         <Button
           variant="secondary"
           label={t('actions.exchange')}
-          disabled={holdsNothing || hasSeveralSelected || !employee.active}
+          disabled={hasNoAssignments || hasSeveralSelected || !employee.active}
           onPress={() =>
             onStart(
               'exchange',

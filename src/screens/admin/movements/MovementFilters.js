@@ -7,6 +7,7 @@ import {
   FilterSelect,
   useSearch,
 } from '../../../components';
+import {MOVEMENT_TYPES} from '../../../domain/movementDraft';
 import {useCatalog} from '../../../queries/catalog';
 import {useEmployees} from '../../../queries/employees';
 import {usePoints} from '../../../queries/points';
@@ -19,7 +20,6 @@ const NO_FILTERS = {
   status: null,
   identMethod: null,
 };
-const TYPES = ['issue', 'return', 'exchange'];
 const STATUSES = ['applied', 'rejected', 'dismissed', 'reversed'];
 const IDENT_METHODS = ['face', 'manual'];
 
@@ -50,7 +50,9 @@ export function MovementFilters({filters, onChange}) {
         {...shared}
         name="type"
         title={t('filters.type')}
-        options={buildOptions(TYPES, type => t(`common:movementTypes.${type}`))}
+        options={buildOptions(MOVEMENT_TYPES, type =>
+          t(`common:movementTypes.${type}`),
+        )}
       />
       <SearchedFilter
         {...shared}

@@ -50,16 +50,22 @@ export function StockEntryRow({entry, showsItem = false}) {
   );
 }
 
+function getSign(value) {
+  if (value === 0) {
+    return '';
+  }
+  return value > 0 ? '+' : '−';
+}
+
 function QtyChange({entry: {qtyChange, qtyAfter}}) {
   const {t} = useTranslation('adminStock');
   const format = useFormat();
   // With large text, ListRow moves its trailing content below the subtitle.
   const align = useIsLargeText() ? 'flex-start' : 'flex-end';
-  const sign = ['−', '', '+'][Math.sign(qtyChange) + 1];
   return (
     <View style={{alignItems: align}}>
       <Text variant="label" color={qtyChange > 0 ? 'success' : 'default'}>
-        {sign + format.formatNumber(Math.abs(qtyChange))}
+        {getSign(qtyChange) + format.formatNumber(Math.abs(qtyChange))}
       </Text>
       <Text variant="caption" color="secondary">
         {t('ledger.balance', {qty: qtyAfter})}

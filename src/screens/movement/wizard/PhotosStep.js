@@ -21,7 +21,7 @@ import {useIsWide} from '../../../theme';
 import {AddPhotoTile, PhotoTile} from './PhotoTiles';
 import {WizardScreen} from './WizardScreen';
 
-const MAX_ROOMY_LINE_COUNT = 3;
+const MAX_EXPANDED_LINE_COUNT = 3;
 
 export function PhotosStep({wizard}) {
   const {t} = useTranslation('movement');
@@ -37,7 +37,7 @@ export function PhotosStep({wizard}) {
       {' '}
       <MovementLinesCard
         lines={describeLines(draft.lines, equipment)}
-        isDense={draft.lines.length > MAX_ROOMY_LINE_COUNT}
+        isDense={draft.lines.length > MAX_EXPANDED_LINE_COUNT}
       />
       {isPhotoRequired(draft) && (
         <Banner icon="camera-outline" message={t('photos.required')} />

@@ -23,10 +23,11 @@ export function ReturnItemsStep({wizard}) {
   const {lines} = wizard.draft;
   // What was selected before the step opened comes first, and then no card moves.
   const [pinnedIds] = useState(() => lines.map(line => line.assignmentId));
-  const assignments = [...equipment.assignments].sort(
-    (first, second) =>
-      pinnedIds.includes(second.id) - pinnedIds.includes(first.id),
-  );
+  const isPinned = assignment => pinnedIds.includes(assignment.id);
+  const assignments = [
+    ...equipment.assignments.filter(isPinned),
+    ...equipment.assignments.filter(assignment => !isPinned(assignment)),
+  ];
   const closedLines = lines.filter(
     line => !findAssignment(equipment, line.assignmentId),
   );

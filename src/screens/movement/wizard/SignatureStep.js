@@ -21,7 +21,7 @@ const MAX_LANDSCAPE_PAD_HEIGHT = 400;
 const MIN_HEIGHT_FOR_HEADING = 700;
 // Everything on the step but the lines, and the height of one line with its icon.
 const FIXED_CONTENT_HEIGHT = 560;
-const ROOMY_LINE_HEIGHT = 72;
+const EXPANDED_LINE_HEIGHT = 72;
 
 export function SignatureStep({wizard}) {
   const {t} = useTranslation('movement');
@@ -40,7 +40,7 @@ export function SignatureStep({wizard}) {
   const isLandscape = useIsWide() || isShort;
   const fixedHeight = FIXED_CONTENT_HEIGHT - (isLandscape ? MIN_PAD_HEIGHT : 0);
   const isDense =
-    fixedHeight + draft.lines.length * ROOMY_LINE_HEIGHT > scaledHeight;
+    fixedHeight + draft.lines.length * EXPANDED_LINE_HEIGHT > scaledHeight;
 
   function clearSignature() {
     fieldRef.current.clear();

@@ -1,0 +1,6 @@
+/** Without this list, iOS shows a Modal in portrait only. */
+export const MODAL_ORIENTATIONS = [
+  'portrait',
+  'portrait-upside-down',
+  'landscape',
+];
