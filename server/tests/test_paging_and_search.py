@@ -66,7 +66,7 @@ def test_search_ignores_case_accents_and_word_order(admin_client, term):
     assert list_names(admin_client, q=term) == ["São João Łódź склад"]
 
 
-@pytest.mark.parametrize("term", ["%", "_", "\\", "'"])
+@pytest.mark.parametrize("term", ["%", "_", "\\", "'", "％", "＿", "＼"])
 def test_search_takes_punctuation_literally(admin_client, term):
     create_point(name=f"Bay {term}")
     create_point(name="Other")

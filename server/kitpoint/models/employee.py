@@ -28,6 +28,12 @@ class Employee(UuidPrimaryKey, Activatable, ChangeTracked, Base):
         ),
         Index("ix_employees_search_text", "search_text", "id"),
         Index(
+            "ix_employees_search_trigrams",
+            "search_text",
+            postgresql_using="gin",
+            postgresql_ops={"search_text": "gin_trgm_ops"},
+        ),
+        Index(
             "ix_employees_media_not_erased",
             "id",
             postgresql_where=text("deleted_at IS NOT NULL AND media_erased_at IS NULL"),

@@ -73,4 +73,9 @@ Index(
     Assignment.id,
     postgresql_include=["issued_qty", "point_id", "status"],
 )
-Index("ix_employees_active_department", Employee.department_key, postgresql_where=text("active"))
+Index(
+    "ix_employees_active_department",
+    Employee.department_key,
+    Employee.department,
+    postgresql_where=text("active"),
+)

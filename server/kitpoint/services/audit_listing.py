@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, or_, select, union_all
+from sqlalchemy import ColumnElement, func, select, union_all
 
 from kitpoint.extensions import db
 from kitpoint.models.assignment import Assignment
@@ -16,7 +16,7 @@ from kitpoint.models.operator import Operator
 from kitpoint.models.point import Point
 from kitpoint.schemas.audit import AuditEntryResponse, AuditQuery
 from kitpoint.services.paging import PageResult, paginate
-from kitpoint.services.search import build_search_filter
+from kitpoint.services.search import find_matching_ids
 
 NAMED_MODELS: tuple[Any, ...] = (Device, Employee, Item, Operator, Point)
 # These subjects are shown under their employee's name.
@@ -61,16 +61,8 @@ def get_item_id(entry: AuditEntry) -> UUID | None:
 
 
 def build_name_filter(term: str) -> ColumnElement[bool]:
-    matching_ids = union_all(
-        *(
-            select(model.id).where(build_search_filter(term, model.search_text))
-            for model in NAMED_MODELS
-        )
-    ).cte()
-    return or_(
-        AuditEntry.actor_id.in_(select(matching_ids)),
-        AuditEntry.subject_id.in_(select(matching_ids)),
-    )
+    matching_ids = find_matching_ids(term, *NAMED_MODELS)
+    return AuditEntry.actor_id.in_(matching_ids) | AuditEntry.subject_id.in_(matching_ids)
 
 
 def load_names(ids: set[UUID | None]) -> dict[UUID | None, str | None]:

@@ -14,6 +14,7 @@ from sqlalchemy.orm import QueryableAttribute
 from kitpoint.errors import FieldValidationError
 from kitpoint.extensions import db
 from kitpoint.schemas.base import Day, NoNul, PageQuery, Timestamp
+from kitpoint.transactions import disable_generic_plans
 
 type SortColumn = ColumnElement[Any] | QueryableAttribute[Any]
 
@@ -53,6 +54,7 @@ def paginate_rows(
         sort_key = tuple_(*order_by)
         last_key = tuple_(*decode_cursor(query.cursor, order_by))
         statement = statement.where(sort_key < last_key if descending else sort_key > last_key)
+    disable_generic_plans()
     rows = db.session.execute(
         statement.add_columns(*(key.label(f"sort_key_{i}") for i, key in enumerate(order_by)))
         .order_by(*(column.desc() if descending else column for column in order_by))

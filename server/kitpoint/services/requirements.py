@@ -38,7 +38,8 @@ def list_departments(query: SearchQuery) -> PageResult[Any]:
         .group_by(Employee.department_key, Employee.department)
     )
     required = select(Requirement.department_key, Requirement.department, literal(0), literal(1))
-    spellings = union_all(staffed, required).subquery()
+    # Inlined, the search filter would fold the department of every employee before the grouping.
+    spellings = union_all(staffed, required).cte().prefix_with("MATERIALIZED")
     most_used_spelling = func.array_agg(
         aggregate_order_by(spellings.c.name, spellings.c.employee_count.desc(), spellings.c.name)
     )[1]

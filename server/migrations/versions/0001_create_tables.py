@@ -16,6 +16,7 @@ RETURN lower(unaccent('unaccent', $1))
 
 
 def upgrade() -> None:
+    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
     op.execute("CREATE EXTENSION IF NOT EXISTS unaccent")
     op.execute(CREATE_FOLD_TEXT)
     op.create_table(
@@ -60,7 +61,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_employees_active_department",
         "employees",
-        ["department_key"],
+        ["department_key", "department"],
         unique=False,
         postgresql_where=sa.text("active"),
     )
@@ -76,6 +77,14 @@ def upgrade() -> None:
         postgresql_where=sa.text("deleted_at IS NOT NULL AND media_erased_at IS NULL"),
     )
     op.create_index("ix_employees_search_text", "employees", ["search_text", "id"], unique=False)
+    op.create_index(
+        "ix_employees_search_trigrams",
+        "employees",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
     op.create_table(
         "items",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -312,6 +321,12 @@ def upgrade() -> None:
     op.create_index(op.f("ix_audit_entries_actor_id"), "audit_entries", ["actor_id"], unique=False)
     op.create_index(
         op.f("ix_audit_entries_subject_id"), "audit_entries", ["subject_id"], unique=False
+    )
+    op.create_index(
+        "ix_audit_entries_subject_type",
+        "audit_entries",
+        [sa.literal_column("split_part(action, '.', 1)"), "id"],
+        unique=False,
     )
     op.create_table(
         "daily_email_runs",

@@ -17,6 +17,7 @@ from kitpoint.services.faces.encoder import EMBEDDING_SIZE, MODEL_NAME
 from kitpoint.services.faces.scoring import Vector, normalise_vector
 
 STORED_DTYPE = "<f4"
+ROWS_PER_FETCH = 1_000
 
 
 class CacheVersion(NamedTuple):
@@ -112,12 +113,16 @@ def _list_changes_from(version: CacheVersion) -> Sequence[FaceTemplateChange]:
 
 
 def _load_matrix(*conditions: ColumnElement[bool]) -> TemplateMatrix:
-    rows = db.session.execute(
-        select(FaceTemplate.employee_id, FaceTemplate.embedding).where(
-            # Embeddings of different models are not comparable.
-            FaceTemplate.model_name == MODEL_NAME,
-            *conditions,
-        )
-    ).all()
-    values = np.frombuffer(b"".join(row.embedding for row in rows), STORED_DTYPE)
-    return TemplateMatrix([row.employee_id for row in rows], values.reshape(-1, EMBEDDING_SIZE))
+    statement = select(FaceTemplate.employee_id, FaceTemplate.embedding).where(
+        # Embeddings of different models are not comparable.
+        FaceTemplate.model_name == MODEL_NAME,
+        *conditions,
+    )
+    employee_ids = []
+    embedding_bytes = bytearray()
+    # Fetched at once, the rows would take twice the matrix's memory, which the process then keeps.
+    for row in db.session.execute(statement.execution_options(yield_per=ROWS_PER_FETCH)):
+        employee_ids.append(row.employee_id)
+        embedding_bytes += row.embedding
+    values = np.frombuffer(embedding_bytes, STORED_DTYPE)
+    return TemplateMatrix(employee_ids, values.reshape(-1, EMBEDDING_SIZE))

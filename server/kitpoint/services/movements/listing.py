@@ -4,7 +4,6 @@ from sqlalchemy import ColumnElement, or_, select
 from sqlalchemy.orm import joinedload, selectinload
 
 from kitpoint.clock import get_day_end, get_day_start
-from kitpoint.extensions import db
 from kitpoint.models.employee import Employee
 from kitpoint.models.movement import Movement, MovementLine
 from kitpoint.schemas.base import PageQuery
@@ -13,9 +12,7 @@ from kitpoint.services.callers import Caller
 from kitpoint.services.movements.lookup import build_device_conditions
 from kitpoint.services.organisation import get_time_zone
 from kitpoint.services.paging import PageResult, paginate
-from kitpoint.services.search import build_search_filter
-
-MAX_LISTED_EMPLOYEE_COUNT = 100
+from kitpoint.services.search import find_matching_ids
 
 
 def build_movement_conditions(filters: MovementFilters) -> list[ColumnElement[bool]]:
@@ -42,12 +39,7 @@ def build_movement_conditions(filters: MovementFilters) -> list[ColumnElement[bo
 
 
 def build_employee_search_condition(term: str) -> ColumnElement[bool]:
-    found = select(Employee.id).where(build_search_filter(term, Employee.search_text))
-    # The planner cannot estimate a text search, and would scan every movement for a rare name.
-    found_ids = db.session.scalars(found.limit(MAX_LISTED_EMPLOYEE_COUNT + 1)).all()
-    if len(found_ids) <= MAX_LISTED_EMPLOYEE_COUNT:
-        return Movement.employee_id.in_(found_ids)
-    return Movement.employee_id.in_(found.correlate(None))
+    return Movement.employee_id.in_(find_matching_ids(term, Employee))
 
 
 def list_movements(caller: Caller, query: MovementQuery) -> PageResult[Movement]:

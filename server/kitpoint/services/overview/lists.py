@@ -4,7 +4,7 @@ from collections import defaultdict
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, any_, func, select
+from sqlalchemy import Select, select
 
 from kitpoint.extensions import db
 from kitpoint.models.assignment import Assignment
@@ -51,12 +51,8 @@ def list_assignments(query: AssignmentsQuery) -> PageResult[Any]:
         .join(Assignment, Assignment.id == FlaggedAssignment.assignment_id)
         .join(Item, Item.id == Assignment.item_id)
         .where(build_flag_condition(AssignmentFlag(query.scope), query.point_id))
+        .where(build_search_filter(query.q, Employee.search_text))
     )
-    if query.q:
-        found = select(Employee.id).where(build_search_filter(query.q, Employee.search_text))
-        # An array is computed once. As a join, a rare name would be looked up for every row.
-        found_ids = func.array(found.correlate(None).scalar_subquery())
-        statement = statement.where(FlaggedAssignment.employee_id == any_(found_ids))
     return paginate_rows(
         statement, query, FlaggedAssignment.due_at, FlaggedAssignment.assignment_id
     )

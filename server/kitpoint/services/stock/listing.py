@@ -15,7 +15,7 @@ from kitpoint.models.stock import Stock, StockEntry
 from kitpoint.schemas.stock import StockEntryQuery, StockFilters, StockQuery, StockRowKey
 from kitpoint.services.callers import Caller
 from kitpoint.services.paging import PageResult, paginate_rows
-from kitpoint.services.search import build_search_filter
+from kitpoint.services.search import build_search_filter, find_matching_ids
 
 # Nothing is issued of an inactive item or at an inactive point, so neither needs restocking.
 NEEDS_RESTOCKING = Stock.is_low & Item.active & Point.active
@@ -115,5 +115,5 @@ def list_stock_entries(query: StockEntryQuery) -> PageResult[Any]:
     if query.size:
         statement = statement.where(StockEntry.size == query.size)
     if query.q:
-        statement = statement.where(build_search_filter(query.q, Item.search_text))
+        statement = statement.where(StockEntry.item_id.in_(find_matching_ids(query.q, Item)))
     return paginate_rows(statement, query, StockEntry.id, descending=True)
