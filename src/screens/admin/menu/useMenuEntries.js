@@ -74,7 +74,7 @@ export function useMenuEntries({counts, overview, reviewCount}) {
       icon: 'clipboard-alert-outline',
       accent: 'pink',
       subtitle: reviewCount === 0 && t('menu.nothingWaiting'),
-      badge: buildBadge('waiting', reviewCount, 'error'),
+      badge: buildBadge('review', reviewCount, 'error'),
     },
     {
       name: 'requirements',

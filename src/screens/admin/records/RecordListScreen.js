@@ -46,7 +46,7 @@ export function RecordListScreen({
           label={t('filter')}
           options={Object.keys(ACTIVE_BY_FILTER).map(value => ({
             value,
-            label: t(`common:${value}`),
+            label: t(`lists.filters.${value}`),
           }))}
           value={filter}
           onChange={setFilter}
