@@ -63,6 +63,12 @@ def test_dry_run_writes_nothing(import_employees):
     assert (response.json["createdCount"], count_rows(Employee)) == (1, 0)
 
 
+def test_empty_dry_run_flag_is_refused_and_writes_nothing(import_employees):
+    response = import_employees("badge,name\n7,Ana", dry_run="")
+
+    assert (response.status_code, count_rows(Employee)) == (422, 0)
+
+
 def test_duplicate_badge_number_names_both_lines(import_employees):
     response = import_employees("badge,name\n7,Ana Costa\n8,Wei Chen\n7,Omar Haddad")
 

@@ -205,7 +205,7 @@ def test_stock_of_an_inactive_point_is_not_low(admin_client):
     assert get_overview(admin_client)["lowStockCount"] == 0
 
 
-def issue_at(point, time, qty=1, is_face_match=False):
+def send_issue(point, time, qty=1, is_face_match=False):
     client = create_client(create_operator(), create_device(point))
     body = build_issue(client, create_stock(point), qty=qty, createdAt=time.isoformat())
     movement = send_movement(client, body)
@@ -215,10 +215,10 @@ def issue_at(point, time, qty=1, is_face_match=False):
 
 
 def test_items_issued_are_summed_per_local_day_for_a_week(admin_client, points):
-    issue_at(points.north, NOW, qty=2)
-    issue_at(points.south, MORNING, qty=3)
-    issue_at(points.north, MORNING - timedelta(days=6), qty=4)
-    issue_at(points.north, NOW - timedelta(days=7), qty=9)
+    send_issue(points.north, NOW, qty=2)
+    send_issue(points.south, MORNING, qty=3)
+    send_issue(points.north, MORNING - timedelta(days=6), qty=4)
+    send_issue(points.north, NOW - timedelta(days=7), qty=9)
 
     days = get_overview(admin_client)["issuedPerDay"]
 
@@ -227,9 +227,9 @@ def test_items_issued_are_summed_per_local_day_for_a_week(admin_client, points):
 
 
 def test_recently_issued_list_holds_the_items_of_the_chart(admin_client, points):
-    issue_at(points.north, MORNING - timedelta(days=6), qty=4)
-    issue_at(points.north, NOW, qty=2)
-    issue_at(points.north, NOW - timedelta(days=7), qty=9)
+    send_issue(points.north, MORNING - timedelta(days=6), qty=4)
+    send_issue(points.north, NOW, qty=2)
+    send_issue(points.north, NOW - timedelta(days=7), qty=9)
 
     rows = list_items(admin_client, "assignments", scope="recently_issued")
 
@@ -237,7 +237,7 @@ def test_recently_issued_list_holds_the_items_of_the_chart(admin_client, points)
 
 
 def test_a_reversed_issue_counts_in_no_activity_figure(admin_client, points):
-    movement = issue_at(points.north, MORNING)
+    movement = send_issue(points.north, MORNING)
     admin_client.post(f"/movements/{movement.id}/reverse", json={"reason": "Wrong person"})
 
     overview = get_overview(admin_client)
@@ -247,10 +247,10 @@ def test_a_reversed_issue_counts_in_no_activity_figure(admin_client, points):
 
 
 def test_manual_identifications_are_counted_per_point_for_a_week(admin_client, points):
-    issue_at(points.north, MORNING)
-    issue_at(points.north, MORNING, is_face_match=True)
-    issue_at(points.north, NOW - timedelta(days=7))
-    issue_at(points.south, MORNING, is_face_match=True)
+    send_issue(points.north, MORNING)
+    send_issue(points.north, MORNING, is_face_match=True)
+    send_issue(points.north, NOW - timedelta(days=7))
+    send_issue(points.south, MORNING, is_face_match=True)
 
     rows = get_overview(admin_client)["identificationPerPoint"]
 
@@ -261,8 +261,8 @@ def test_manual_identifications_are_counted_per_point_for_a_week(admin_client, p
 
 
 def test_point_filter_narrows_the_activity_figures(admin_client, points):
-    issue_at(points.north, MORNING, qty=2)
-    issue_at(points.south, MORNING, qty=3)
+    send_issue(points.north, MORNING, qty=2)
+    send_issue(points.south, MORNING, qty=3)
 
     overview = get_overview(admin_client, pointId=points.south.id)
 

@@ -138,11 +138,16 @@ def parse_input(name: str, model: type[BaseModel]) -> BaseModel:
     if name == "body":
         return model.model_validate_json(read_body() or b"{}")
     if name == "query":
-        # `?cursor=` and an absent `cursor` mean the same.
-        pairs = [(key, value) for key, value in request.args.items(multi=True) if value]
-        return model.model_validate(collect_fields(model, MultiDict(pairs)))
+        return model.model_validate(collect_fields(model, read_query(model)))
     parts: list[MultiDict[str, Any]] = [request.form, request.files]
     return model.model_validate(collect_fields(model, CombinedMultiDict(parts)))
+
+
+def read_query(model: type[BaseModel]) -> MultiDict[str, str]:
+    """Drop empty values, as in `?cursor=`, except a flag's: `?dryRun` must not pass as false."""
+    flag_keys = {field.alias for field in model.model_fields.values() if field.annotation is bool}
+    pairs = request.args.items(multi=True)
+    return MultiDict((key, value) for key, value in pairs if value or key in flag_keys)
 
 
 def read_body() -> bytes:

@@ -50,7 +50,7 @@ def count_movements_for_review() -> int:
 
 
 def apply_rejected_movement(operator: Operator, movement_id: UUID) -> Movement:
-    """Evaluate the movement again, as the administrator vouches for the device that sent it."""
+    """Evaluate the movement again, without the checks of the sender's device and point."""
     movement, employee = lock_movement(movement_id)
     require_rejected(movement)
     items = load_items(line.item_id for line in movement.lines)
