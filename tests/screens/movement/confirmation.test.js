@@ -7,6 +7,7 @@ import {
   getButton,
   gloves,
   goToReview,
+  marta,
   openIssue,
   press,
   setOnline,
@@ -32,6 +33,14 @@ function failNextFileWrite({platform}) {
     .spyOn(platform.files, 'writeBase64')
     .mockRejectedValueOnce(new Error('ENOSPC'));
 }
+
+test("the receipt names the employee's department", async () => {
+  await confirmMovement(await openReview());
+
+  expect(
+    await screen.findByText(`Marta Silva · ${marta.department}`),
+  ).toBeOnTheScreen();
+});
 
 describe('Confirm', () => {
   test('pressed twice within 100 ms makes one movement and leaves 4 of 6 in stock', async () => {
