@@ -52,7 +52,9 @@ export function createServices(
   const base = {platform, store, queryClient, storage, credentials, api};
   const preferences = createPreferences(base);
   const location = createLocation(base);
-  const drafts = createDrafts(base);
+  // The promise of each Confirm in progress, by movement id.
+  const pendingConfirmations = new Map();
+  const drafts = createDrafts({...base, pendingConfirmations});
   const binding = createBinding({...base, drafts});
   const session = createSession({...base, binding, drafts});
   const sync = createSync({...base, session, binding, connectSocket});
@@ -109,7 +111,7 @@ export function createServices(
     sync,
     roster: createRoster({...base, sync}),
     history: createHistory(base),
-    movements: createMovements({...base, location, sync}),
+    movements: createMovements({...base, location, sync, pendingConfirmations}),
     start: () => enqueue(start),
     stop: () => enqueue(stop),
   };

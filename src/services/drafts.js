@@ -7,7 +7,11 @@ import {getPhotoPath} from '../domain/mediaPaths';
 import {deleteMedia} from '../sync/mediaCleanup';
 
 /** Stores the one draft, which is any JSON object with an `id` and an `employeeId`. */
-export function createDrafts({platform: {files}, storage}) {
+export function createDrafts({
+  platform: {files},
+  storage,
+  pendingConfirmations,
+}) {
   async function save(draft) {
     const replacedIds = await storage.writeWithoutPublishing(async sql => {
       // A late save must not bring back a draft that was confirmed or erased meanwhile.
@@ -25,6 +29,8 @@ export function createDrafts({platform: {files}, storage}) {
   }
 
   async function discard() {
+    // A draft that is being confirmed shares its files with the movement.
+    await Promise.allSettled([...pendingConfirmations.values()]);
     const discardedIds = await storage.writeWithoutPublishing(async sql => {
       const saved = await getDraft(sql);
       if (!saved) {

@@ -14,9 +14,14 @@ import {getSignaturePath} from '../domain/mediaPaths';
 import {assertCanRecord, buildMovementRecord} from '../domain/movementRecord';
 import {selectOperator} from '../store/sessionSlice';
 
-export function createMovements({platform, store, storage, location, sync}) {
-  const pendingConfirmations = new Map();
-
+export function createMovements({
+  platform,
+  store,
+  storage,
+  location,
+  sync,
+  pendingConfirmations,
+}) {
   async function insertRecord(sql, input) {
     const metadata = await getMetadata(sql);
     const context = {

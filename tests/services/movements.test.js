@@ -153,6 +153,19 @@ describe('the draft', () => {
 
     expect(await terminal.platform.files.list('movements')).toEqual([]);
   });
+
+  test('keeps its files when discarded while Confirm is saving', async () => {
+    const {files, network} = terminal.platform;
+    network.setOnline(false);
+    const photos = await terminal.addPhotos(input.id, 2);
+
+    await Promise.all([
+      confirm({...input, photos}),
+      terminal.services.drafts.discard(),
+    ]);
+
+    expect(await files.list(`movements/${input.id}`)).toHaveLength(3);
+  });
 });
 
 describe.each([
