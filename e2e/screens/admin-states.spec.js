@@ -2,6 +2,12 @@ import {openBoundApp, openTab, pressButton} from '../support/app';
 import {expect, test} from '../support/fixtures';
 import {captureState} from '../support/screenshots';
 
+const SERVER_ERROR = {
+  code: 'internal_error',
+  message: 'Test failure.',
+  details: {},
+};
+
 /** Each screen's request, and the buttons that lead to it from the Admin menu. */
 const SCREENS = {
   'admin/item': [/^\/catalog\/.+/, [/^Catalog,/, /Cut gloves/]],
@@ -66,9 +72,7 @@ test('loading, error and offline states of the detail screens and smaller lists'
     }
     await captureState(page, `${name}-loading`);
 
-    await setHandler(route =>
-      route.fulfill({status: 500, json: {code: 'internal_error'}}),
-    );
+    await setHandler(route => route.fulfill({status: 500, json: SERVER_ERROR}));
     await expect(page.getByText('That didn’t load')).toBeVisible();
     await captureState(page, `${name}-error`);
 
