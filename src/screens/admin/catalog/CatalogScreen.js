@@ -38,22 +38,19 @@ function ItemRow({record: item, ...rowProps}) {
   const {t} = useTranslation('admin');
   const today = useToday();
   const sizeCount = listNamedSizes(item).length;
+  const isExpired = isCertificateExpired(item, {today});
+  const details = isExpired
+    ? [t('catalog.expired')]
+    : [
+        sizeCount > 0 && t('catalog.sizeCount', {count: sizeCount}),
+        t('catalog.dayCount', {count: item.lifespanDays}),
+      ];
   return (
     <RecordRow
       record={item}
       leading={<CategoryIcon category={item.category} size={44} />}
-      subtitle={joinParts(
-        item.sku,
-        sizeCount > 0 && t('catalog.sizeCount', {count: sizeCount}),
-        t('catalog.dayCount', {count: item.lifespanDays}),
-      )}
-      pill={
-        isCertificateExpired(item, {today}) && {
-          tone: 'warning',
-          icon: 'certificate-outline',
-          label: t('catalog.expired'),
-        }
-      }
+      subtitle={joinParts(item.sku, ...details)}
+      subtitleColor={isExpired ? 'warning' : 'secondary'}
       {...rowProps}
     />
   );
