@@ -12,7 +12,8 @@ dependencies:
   - time-machine=3.2
   - openapi-core=0.22
   - pypdf=6.14
-  - locust=2.43
+  - requests=2.34
+  - psutil=7.2
   - psutil=7.2
   # For their sample faces.
   - scikit-image=0.26
