@@ -4,6 +4,7 @@ from functools import partial
 import pytest
 from PIL import ExifTags, Image
 
+from kitpoint.extensions import db
 from kitpoint.services.faces.encoder import encode_largest_face
 from kitpoint.services.faces.images import read_photo
 from kitpoint.services.faces.scoring import normalise_vector
@@ -172,3 +173,17 @@ def test_match_token_makes_the_movement_face_identified(device_client, use_face_
     movement = send_movement(device_client, body)
 
     assert (movement.ident_method, movement.face_score) == ("face", 0.91)
+
+
+def test_no_database_connection_is_held_while_a_frame_is_matched(device_client, use_face_matcher):
+    connection_counts = []
+
+    def count_connections(_frame):
+        connection_counts.append(db.engine.pool.checkedout())
+        return {}
+
+    use_face_matcher(count_connections)
+
+    post_match(device_client, build_photo("astronaut", "probe"))
+
+    assert connection_counts == [0]

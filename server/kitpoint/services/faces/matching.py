@@ -23,6 +23,7 @@ from kitpoint.services.faces.scoring import (
 )
 from kitpoint.services.faces.templates import get_template_matrix
 from kitpoint.services.organisation import get_organisation
+from kitpoint.transactions import commit_transaction
 
 # From a frame to the candidates' scores by employee id, best first.
 type FaceMatcher = Callable[[bytes], dict[UUID, float]]
@@ -31,6 +32,8 @@ type FaceMatcher = Callable[[bytes], dict[UUID, float]]
 def identify_employee(frame: bytes, device_id: UUID) -> list[FaceCandidate]:
     if not get_organisation().face_matching_enabled:
         raise ConflictError("face_matching_disabled", "The organisation has face matching off.")
+    # Frames queue for the encoder. Holding a connection meanwhile would starve other requests.
+    commit_transaction()
     matcher: FaceMatcher = current_app.extensions.get("face_matcher", match_frame)
     matches = describe_matches(matcher(frame))
     matched_at = get_current_time()
