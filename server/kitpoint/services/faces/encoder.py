@@ -1,5 +1,6 @@
 """Finds the largest face in a photo and computes its 128-value embedding with dlib."""
 
+import ctypes
 import threading
 import warnings
 from dataclasses import dataclass
@@ -47,8 +48,18 @@ def load_face_models() -> ModuleType:
 
     # The import turns off Pillow's check for truncated files in the whole process.
     ImageFile.LOAD_TRUNCATED_IMAGES = allows_truncated_images
+    # The import also loads the 68-point model, which takes 73 MB and is never called.
+    api.pose_predictor_68_point = None
+    _release_free_memory()
     module: ModuleType = api
     return module
+
+
+def _release_free_memory() -> None:
+    """glibc keeps freed heap pages until `malloc_trim`, which other C libraries lack."""
+    c_library = ctypes.CDLL(None)
+    if hasattr(c_library, "malloc_trim"):
+        c_library.malloc_trim(0)
 
 
 def decode_photo(image: Image.Image) -> Image.Image:
