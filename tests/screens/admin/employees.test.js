@@ -84,6 +84,17 @@ describe('the form', () => {
     ]);
   });
 
+  test('fills the department from a suggestion', async () => {
+    await openEmployeeList([MARTA], {
+      'GET /departments': () => buildPage([{name: 'Logistics'}]),
+    });
+    await pressButton('Add employee');
+
+    await pressButton('Logistics');
+
+    expect(screen.getByLabelText('Department')).toHaveDisplayValue('Logistics');
+  });
+
   test('does not send a blank name', async () => {
     const {server} = await openEmployeeList([MARTA]);
 

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {FormSheet, TextField} from '../../../components';
 import {employeeSchema} from '../../../domain/employeeSchema';
+import {DepartmentField} from './DepartmentField';
 
 const NEW_EMPLOYEE = {name: '', badgeNo: '', department: ''};
 
@@ -26,11 +27,7 @@ export function EmployeeFormSheet({employee = NEW_EMPLOYEE, ...sheetProps}) {
         autoCapitalize="characters"
         autoCorrect={false}
       />
-      <TextField
-        name="department"
-        label={t('form.department')}
-        hint={t('form.departmentHint')}
-      />
+      <DepartmentField />
     </FormSheet>
   );
 }
