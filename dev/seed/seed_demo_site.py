@@ -22,7 +22,7 @@ LOGINS = json.loads(Path(__file__).with_name("logins.json").read_text(encoding="
 SITE_AGE = timedelta(days=400)
 FIRST_BADGE_NUMBER = 417
 DEVICE_NAMES = ["Galaxy Tab A9", "iPad mini", "Zebra TC58"]
-LOW_STOCK_COUNTS = [("GLV-C5", "XL", 1), ("BOT-S3", "43", 0)]
+LOW_STOCK_COUNTS = {("GLV-C5", "XL"): 1, ("BOT-S3", "43"): 0}
 
 
 def sign_in(app: Flask, email: str) -> str:
@@ -62,9 +62,11 @@ def stock_points(admin: ApiClient, points: list[Record], items: list[Record]) ->
             for size in item["sizes"]:
                 row = {"pointId": point["id"], "itemId": item["id"], "size": size}
                 qty = 40 if item["requiresReturn"] else 240
+                if point is points[0] and (item["sku"], size) in LOW_STOCK_COUNTS:
+                    qty = 16
                 record_stock_entry(admin, "goods_receipt", row, qty)
                 if point is points[0]:
-                    admin.send("PUT", "/stock/minimum", {**row, "minimumQty": qty // 10})
+                    admin.send("PUT", "/stock/minimum", {**row, "minimumQty": max(qty // 10, 4)})
 
 
 def create_employees(admin: ApiClient, items_by_sku: dict[str, Record]) -> list[Record]:
@@ -92,18 +94,18 @@ def enrol_face(admin: ApiClient, employee: Record, consent_text: str, directory:
 
 
 def record_past(history: MovementHistory, employees: list[Record], now: datetime) -> None:
-    enrolled_employee, *colleagues = employees
+    enrolled_employee, *other_employees = employees
     # The enrolled employee has one current, one nearly due and one overdue item, and lacks one.
     for sku, days_ago in [("HLM-01", 314), ("GOG-02", 174), ("GLV-C5", 37)]:
         history.clock.move_to(now - timedelta(days=days_ago))
         history.issue_items(enrolled_employee, [sku])
-    for employee in colleagues:
+    for employee in other_employees:
         skus = SITE["departments"][employee["department"]]["requiredSkus"]
         shortest_lifespan = min(history.items_by_sku[sku]["lifespanDays"] for sku in skus)
         days_ago = int(shortest_lifespan * history.random.uniform(0.2, 1.08))
         history.clock.move_to((now - timedelta(days=days_ago)).replace(hour=6))
         history.issue_kit(employee, skus)
-    history.record_month(colleagues, now)
+    history.record_month(other_employees, now)
 
 
 def seed_demo_site(app: Flask, faces_directory: Path, clock: time_machine.Traveller) -> None:
@@ -124,7 +126,7 @@ def seed_demo_site(app: Flask, faces_directory: Path, clock: time_machine.Travel
     record_past(history, employees, now)
 
     # What an administrator finds waiting: low stock, a rejected issue, a leaver and a device.
-    for sku, size, qty in LOW_STOCK_COUNTS:
+    for (sku, size), qty in LOW_STOCK_COUNTS.items():
         row = {"pointId": points[0]["id"], "itemId": items_by_sku[sku]["id"], "size": size}
         record_stock_entry(admin, "count", row, qty)
     history.counters = [counters[0]] * len(counters)

@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {runSql} from '../../dev/stack/commands';
 import {openBoundApp, openTab, pressButton, setControls} from '../support/app';
 import {expect, test} from '../support/fixtures';
 import {chooseOption} from '../support/handover';
@@ -15,6 +16,7 @@ import {
   readSampleFace,
   recordMovement,
 } from '../support/siteData';
+import {stack} from '../support/stack';
 
 const TABLET = {width: 1180, height: 820};
 const PHONE = {width: 390, height: 844};
@@ -134,6 +136,15 @@ test('the stock of a point', async ({page}) => {
   await pressButton(page, 'Save');
   await expect(page.getByRole('dialog')).toBeHidden();
 
+  for (const [action, name] of [
+    ['Count', 'count'],
+    ['Write off', 'write-off'],
+  ]) {
+    await pressButton(page, action);
+    await captureState(page, `admin-stock/${name}`);
+    await pressButton(page.getByRole('dialog'), 'Close');
+  }
+
   await pressButton(page, 'Transfer');
   await page.getByLabel('Quantity to transfer').fill('500');
   await pressButton(page, 'Save');
@@ -209,8 +220,24 @@ test('needs review', async ({page}) => {
     page.getByRole('img', {name: 'Signature'}).first(),
   ).toBeVisible();
   await captureScreen(page, 'admin-movements/detail-rejected');
+  await pressButton(page, 'Dismiss');
+  await captureState(page, 'admin-movements/dismiss');
+  await pressButton(page.getByRole('dialog'), 'Close');
   await pressButton(page, 'Apply');
   await pressButton(page, 'Apply movement');
   await expect(page.getByRole('alert')).toBeVisible();
   await captureState(page, 'admin-movements/apply-failed');
+});
+
+test('a movement whose signature never arrived', async ({page}) => {
+  runSql(
+    stack.databaseName,
+    `UPDATE movement_media SET uploaded_at = NULL, sha256 = NULL WHERE movement_id =
+       (SELECT id FROM movements ORDER BY handed_over_at LIMIT 1)`,
+  );
+  await pressButton(page, /Needs review/);
+  await pressButton(page, /never arrived/);
+  await captureState(page, 'admin-movements/detail-media-missing');
+  await pressButton(page, /Resolve/);
+  await captureState(page, 'admin-movements/stop-waiting');
 });

@@ -13,6 +13,7 @@ import {
   failRequests,
   holdRequests,
 } from '../support/screenshots';
+import {createDeviceClient} from '../support/siteData';
 
 const LONG_NAME =
   'Heavy-duty flame-resistant welding jacket with leather sleeves';
@@ -131,6 +132,15 @@ test.describe('on the demo site', () => {
     );
     await pressButton(page, 'Revoke access');
     await captureState(page, 'admin/device-revoke');
+  });
+
+  test('a request to unbind', async ({page, admin}) => {
+    const [point] = (await admin.get('/points')).items;
+    const device = await createDeviceClient(admin, point);
+    await device.post(`/devices/${device.identity.deviceId}/unbind-request`);
+    await openTile(page, admin, 'Devices');
+    await pressButton(page, /Spare phone/);
+    await captureState(page, 'admin/device-unbind-request');
   });
 
   test('operators', async ({page, admin}) => {

@@ -78,32 +78,32 @@ describe('a pass of several pages that arrives while a draft is open', () => {
 });
 
 describe("with another employee's data to erase", () => {
-  let colleague;
+  let otherEmployee;
 
-  function deleteColleague() {
+  function deleteOtherEmployee() {
     const {data} = terminal.server;
     data.employees = [terminal.employee];
-    data.deleted.employeeIds = [colleague.id];
+    data.deleted.employeeIds = [otherEmployee.id];
     return pullChanges();
   }
 
   beforeEach(async () => {
-    colleague = buildEmployee({name: 'Ivo'});
-    terminal.server.data.employees.push(colleague);
+    otherEmployee = buildEmployee({name: 'Ivo'});
+    terminal.server.data.employees.push(otherEmployee);
     await pullChanges();
   });
 
   test('VACUUM does not run while a draft is open', async () => {
     await openDraft();
 
-    await deleteColleague();
+    await deleteOtherEmployee();
 
     expect(countVacuums()).toBe(0);
   });
 
   test('VACUUM runs once, on the first sync after the draft', async () => {
     await openDraft();
-    await deleteColleague();
+    await deleteOtherEmployee();
     await terminal.services.drafts.discard();
 
     await pullChanges();
@@ -118,7 +118,7 @@ describe("with another employee's data to erase", () => {
         ? Promise.reject(new Error('database or disk is full'))
         : executeUnmocked(statement, params),
     );
-    await deleteColleague();
+    await deleteOtherEmployee();
 
     await pullChanges();
 
@@ -131,7 +131,7 @@ describe("with another employee's data to erase", () => {
       buildSnapshotPage(data, {reset: true}),
     );
 
-    await deleteColleague();
+    await deleteOtherEmployee();
 
     expect(countVacuums()).toBe(1);
   });
