@@ -15,6 +15,7 @@ from werkzeug.datastructures import CombinedMultiDict, MultiDict
 from werkzeug.exceptions import RequestEntityTooLarge
 
 from kitpoint.api.access import Access, authorize_request
+from kitpoint.api.concurrency import limit_concurrency
 from kitpoint.api.validation import convert_validation_error
 from kitpoint.errors import NotFoundError
 from kitpoint.transactions import commit_transaction, roll_back_transaction
@@ -56,6 +57,7 @@ def route(
     status: int | tuple[int, ...] = 200,
     file_types: tuple[str, ...] = (),
     max_body_bytes: int = MAX_JSON_BYTES,
+    max_concurrency: int | None = None,
 ) -> Callable[[View], View]:
     """Register a view. Its transaction commits when it returns and rolls back when it raises.
 
@@ -91,9 +93,12 @@ def route(
             commit_transaction()
             return response
 
-        vars(handle_request)["operation"] = operation
-        blueprint.add_url_rule(rule, view_func=handle_request, methods=[method])
-        return handle_request
+        handler: View = handle_request
+        if max_concurrency is not None:
+            handler = limit_concurrency(handler, max_concurrency)
+        vars(handler)["operation"] = operation
+        blueprint.add_url_rule(rule, view_func=handler, methods=[method])
+        return handler
 
     return register_view
 

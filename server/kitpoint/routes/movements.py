@@ -25,7 +25,9 @@ blueprint = Blueprint("movements", __name__)
 MEDIA_RULE = "/movements/<movement_id>/media/<media_id>"
 
 
-@route(blueprint, "POST", "/movements", Access.APPROVED_DEVICE, status=(201, 200))
+@route(
+    blueprint, "POST", "/movements", Access.APPROVED_DEVICE, status=(201, 200), max_concurrency=2
+)
 def record_movement(body: MovementCreate, caller: Caller) -> Reply[MovementResult]:
     """Record a movement. A resend gets 200; a 409 with `details.status` was stored as rejected."""
     movement, is_new = recording.record_movement(caller, body)

@@ -3,10 +3,17 @@
 import hashlib
 import secrets
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
+from sqlalchemy.orm import joinedload
 
 from kitpoint.extensions import db
 from kitpoint.models.device import Device
+
+FIND_DEVICE = (
+    select(Device)
+    .where(Device.token_hash == bindparam("token_hash"))
+    .options(joinedload(Device.point, innerjoin=True))
+)
 
 
 def generate_device_token() -> str:
@@ -20,4 +27,4 @@ def hash_device_token(token: str) -> str:
 def find_device_by_token(token: str | None) -> Device | None:
     if not token:
         return None
-    return db.session.scalar(select(Device).where(Device.token_hash == hash_device_token(token)))
+    return db.session.scalar(FIND_DEVICE, {"token_hash": hash_device_token(token)})

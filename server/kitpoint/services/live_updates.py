@@ -1,6 +1,7 @@
 """Tells connected apps which resource changed. Delivery is best-effort."""
 
 import threading
+import time
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from typing import Literal
@@ -26,6 +27,8 @@ type Resource = Literal[
 
 ADMIN_ROOM = "admins"
 SITE_ROOM = "site"
+# A burst of movements then costs a few events a second, not three for each.
+MERGE_INTERVAL_SECONDS = 0.2
 
 
 def get_point_room(point_id: UUID) -> str:
@@ -66,20 +69,22 @@ class ChangePublisher:
         self._socketio = socketio
         self._executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="change-publisher")
         self._lock = threading.Lock()
-        self._queued_changes: set[Change] = set()
+        self._queued_changes: list[Change] = []
 
     def submit(self, change: Change) -> None:
-        # Equal changes are merged, which bounds the queue while the Redis server is down.
+        # Equal changes are merged, which also bounds the queue while the Redis server is down.
         with self._lock:
-            if change in self._queued_changes:
-                return
-            self._queued_changes.add(change)
-        self._executor.submit(self._emit_queued, change)
+            if not self._queued_changes:
+                self._executor.submit(self._emit_queued)
+            if change not in self._queued_changes:
+                self._queued_changes.append(change)
 
-    def _emit_queued(self, change: Change) -> None:
+    def _emit_queued(self) -> None:
+        time.sleep(MERGE_INTERVAL_SECONDS)
         with self._lock:
-            self._queued_changes.remove(change)
-        self.emit(change)
+            changes, self._queued_changes = self._queued_changes, []
+        for change in changes:
+            self.emit(change)
 
     def emit(self, change: Change) -> None:
         self._socketio.emit("changed", {"resource": change.resource}, to=change.get_rooms())

@@ -3,6 +3,8 @@
 from datetime import date
 from zoneinfo import ZoneInfo
 
+from sqlalchemy import select
+
 from kitpoint.clock import get_current_time, get_local_date
 from kitpoint.extensions import db
 from kitpoint.models.operator import Operator
@@ -15,6 +17,7 @@ from kitpoint.services.translations import translate
 
 ORGANISATION_ID = 1
 TEXT_NAMES = ("declaration_text", "return_declaration_text", "consent_text")
+SELECT_TIME_ZONE = select(Organisation.time_zone)
 
 
 def get_organisation() -> Organisation:
@@ -22,7 +25,7 @@ def get_organisation() -> Organisation:
 
 
 def get_time_zone() -> ZoneInfo:
-    return ZoneInfo(get_organisation().time_zone)
+    return ZoneInfo(db.session.scalars(SELECT_TIME_ZONE).one())
 
 
 def get_today() -> date:

@@ -7,13 +7,15 @@ from uuid import UUID
 from flask_jwt_extended import create_access_token, create_refresh_token, decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import ExpiredSignatureError, PyJWTError
-from sqlalchemy import delete
+from sqlalchemy import bindparam, delete, select
 
 from kitpoint.clock import get_current_time
 from kitpoint.errors import ForbiddenError, UnauthorizedError
 from kitpoint.extensions import db
 from kitpoint.models.authentication import OperatorSession
 from kitpoint.models.operator import Operator
+
+FIND_SESSION = select(OperatorSession).where(OperatorSession.id == bindparam("session_id"))
 
 
 @dataclass(frozen=True)
@@ -42,7 +44,7 @@ def authenticate_session(token: str, token_type: Literal["access", "refresh"]) -
         raise UnauthorizedError("unauthorized", "The bearer token is missing or invalid.") from None
     if claims["type"] != token_type:
         raise UnauthorizedError("unauthorized", f"Expected a token of type {token_type}.")
-    session = db.session.get(OperatorSession, UUID(claims["sub"]))
+    session = db.session.scalar(FIND_SESSION, {"session_id": UUID(claims["sub"])})
     if session is None or not session.operator.active:
         raise UnauthorizedError("session_ended", "The session has ended.")
     return session
