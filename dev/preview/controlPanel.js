@@ -9,9 +9,11 @@ const form = document.querySelector('form');
 const frame = document.querySelector('iframe');
 
 function showControls(controls) {
-  Object.entries(controls).forEach(([name, value]) => {
-    form.elements[name].value = value ?? '';
-  });
+  Object.entries(controls)
+    .filter(([name]) => name in form.elements)
+    .forEach(([name, value]) => {
+      form.elements[name].value = value ?? '';
+    });
 }
 
 async function handleChange({target: {name, value, files}}) {

@@ -12,6 +12,8 @@ const DEFAULT_CONTROLS = {
   // A URL, or 'webcam'.
   picture: 'faces/astronaut-probe.jpg',
   scannedCode: null,
+  // A save copies the whole SQLite file, which a benchmark must not count as the app's time.
+  isDatabaseSaved: true,
 };
 
 export function getControls() {

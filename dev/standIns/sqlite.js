@@ -1,6 +1,7 @@
 import {get, set} from 'idb-keyval';
 import initSqlJs from 'sql.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
+import {getControls} from './controls';
 import {executeSql} from './executeSql';
 
 /** sql.js, saved to IndexedDB after each commit. It is not encrypted. */
@@ -13,6 +14,9 @@ export const sqlite = {
     let isInTransaction = false;
 
     async function saveDatabase() {
+      if (!getControls().isDatabaseSaved) {
+        return;
+      }
       const bytes = database.export();
       // export() reopens the connection, which resets its settings.
       pragmas.forEach(pragma => database.run(pragma));
