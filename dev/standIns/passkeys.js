@@ -14,13 +14,15 @@ export const passkeys = {
   create: options =>
     resolveCredential(
       navigator.credentials.create({
-        publicKey: PublicKeyCredential.parseCreationOptionsFromJSON(options),
+        publicKey:
+          window.PublicKeyCredential.parseCreationOptionsFromJSON(options),
       }),
     ),
   get: options =>
     resolveCredential(
       navigator.credentials.get({
-        publicKey: PublicKeyCredential.parseRequestOptionsFromJSON(options),
+        publicKey:
+          window.PublicKeyCredential.parseRequestOptionsFromJSON(options),
       }),
     ),
 };
