@@ -1,4 +1,6 @@
 import {randomUUID} from 'node:crypto';
+import {readFileSync} from 'node:fs';
+import path from 'node:path';
 import {runSql} from '../../dev/stack/commands';
 import {openBoundApp, openTab, pressButton, setControls} from '../support/app';
 import {expect, test} from '../support/fixtures';
@@ -13,13 +15,13 @@ import {
 import {
   createDeviceClient,
   createEmployee,
-  readSampleFace,
   recordMovement,
 } from '../support/siteData';
 import {stack} from '../support/stack';
 
 const TABLET = {width: 1180, height: 820};
 const PHONE = {width: 390, height: 844};
+const PHOTO_PATH = path.join(__dirname, 'cracked-helmet.jpg');
 const EMPTY_PAGE = {items: [], nextCursor: null};
 const LONG_NAME =
   'Maria Aparecida dos Santos Albuquerque de Vasconcelos Araújo';
@@ -102,7 +104,7 @@ async function recordDamagedExchange(admin) {
     ],
   });
   const form = new FormData();
-  form.append('file', readSampleFace('faceless'));
+  form.append('file', new File([readFileSync(PHOTO_PATH)], 'photo.jpg'));
   await device.put(`/movements/${exchange.id}/media/${photo.id}`, form);
 }
 
