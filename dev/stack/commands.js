@@ -33,8 +33,18 @@ function createDatabase(databaseName, templateName = 'template0') {
   );
 }
 
+/** Avoids WITH (FORCE), which fails for an ordinary role while autovacuum is connected. */
 function dropDatabase(databaseName) {
-  runSql('postgres', `DROP DATABASE IF EXISTS ${databaseName} WITH (FORCE)`);
+  if (!hasDatabase(databaseName)) {
+    return;
+  }
+  runSql('postgres', `ALTER DATABASE ${databaseName} ALLOW_CONNECTIONS false`);
+  runSql(
+    'postgres',
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+     WHERE datname = '${databaseName}' AND usename = current_user`,
+  );
+  runSql('postgres', `DROP DATABASE ${databaseName}`);
 }
 
 function getSampleFacesDirectory(stack) {

@@ -10,7 +10,7 @@ from psycopg import sql
 from kitpoint.api.routing import MEGABYTE
 from kitpoint.extensions import db
 from tests.sample_faces import build_photo
-from tests.support.database import connect_to_database
+from tests.support.database import connect_to_database, terminate_sessions
 from tests.support.employee_factories import create_employee
 from tests.support.faces import CONSENT_TEXT, build_signature
 from tests.support.movement_factories import build_issue, create_stock
@@ -61,10 +61,7 @@ def simulate_database_outage():
     statement = sql.SQL("ALTER DATABASE {} ALLOW_CONNECTIONS {}")
     with connect_to_database("postgres") as connection:
         connection.execute(statement.format(sql.Identifier(name), False))
-        connection.execute(
-            "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = %s",
-            [name],
-        )
+        terminate_sessions(connection, name)
         try:
             yield
         finally:

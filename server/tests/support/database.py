@@ -15,6 +15,15 @@ def connect_to_database(name):
     return psycopg.connect(host=get_default_host(), dbname=name, autocommit=True)
 
 
+def terminate_sessions(connection, database_name):
+    """End this role's sessions only: an ordinary role may not terminate autovacuum."""
+    connection.execute(
+        "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity"
+        " WHERE datname = %s AND usename = current_user",
+        [database_name],
+    )
+
+
 @contextmanager
 def create_test_database():
     """Yield the URL of a new, empty database."""
@@ -28,7 +37,8 @@ def create_test_database():
         try:
             yield f"postgresql:///{name}"
         finally:
-            connection.execute(sql.SQL("DROP DATABASE {} WITH (FORCE)").format(identifier))
+            terminate_sessions(connection, name)
+            connection.execute(sql.SQL("DROP DATABASE {}").format(identifier))
 
 
 def reset_database():
