@@ -10,6 +10,8 @@ import {Divider, Row} from '../layout/Flex';
 import {Card} from './Card';
 
 const CONDITION_TONES = {good: 'success', damaged: 'error', lost: 'warning'};
+// Dense lines share the screen with the declaration, which has to stay in view.
+const MAX_DENSE_FONT_SCALE = 1.4;
 
 /** What happens to the line's item, where the movement's type does not say it. */
 function describeOutcome(line, isExchange, t) {
@@ -55,14 +57,22 @@ function DenseLineRow({line, outcome}) {
   const format = useFormat();
   return (
     <Row gap="sm">
-      <Text variant="bodyStrong" style={styles.description}>
+      <Text
+        variant="bodyStrong"
+        maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
+        style={styles.description}>
         {line.itemName}
-        <Text variant="caption" color="secondary">
+        <Text
+          variant="caption"
+          color="secondary"
+          maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}>
           {'  '}
           {joinParts(format.formatSize(line.size), outcome?.label)}
         </Text>
       </Text>
-      <Text variant="label">× {line.qty}</Text>
+      <Text variant="label" maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}>
+        × {line.qty}
+      </Text>
     </Row>
   );
 }

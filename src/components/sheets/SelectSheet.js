@@ -17,6 +17,13 @@ function filterOptions(options, text) {
   );
 }
 
+/** Returns every option of a server query, or none while a search or a page may change them. */
+function getLoadedOptions({query, toOption, search}) {
+  return search || query.hasNextPage
+    ? []
+    : (query.items ?? []).map(item => toOption(item));
+}
+
 function OpenSelectSheet({
   onClose,
   title,
@@ -48,15 +55,17 @@ function OpenSelectSheet({
     );
   }
 
+  const allOptions = query
+    ? getLoadedOptions({query, toOption, search})
+    : options;
   if (
-    !query &&
-    options.length > 0 &&
-    options.length <= MAX_OPTION_COUNT_WITHOUT_SEARCH
+    allOptions.length > 0 &&
+    allOptions.length <= MAX_OPTION_COUNT_WITHOUT_SEARCH
   ) {
     return (
       <BottomSheet visible title={title} onClose={onClose}>
         <CardList role="radiogroup" aria-label={title}>
-          {options.map(renderOption)}
+          {allOptions.map(renderOption)}
         </CardList>
       </BottomSheet>
     );
