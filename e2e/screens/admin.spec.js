@@ -91,6 +91,7 @@ test.describe('on the demo site', () => {
     await captureState(page, 'admin/item-deactivate');
     await pressButton(page, 'Deactivate');
     await expect(page.getByText('Reactivate item')).toBeVisible();
+    await expect(page.getByText('Saved', {exact: true})).toBeHidden();
     await captureState(page, 'admin/item-inactive');
     await pressButton(page, 'Back');
     await captureTabletDetail(

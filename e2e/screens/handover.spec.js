@@ -215,6 +215,10 @@ test('issue of a whole kit', async ({page, admin}) => {
   await captureLandscape(page, 'movement/signature-kit');
   await pressButton(page, 'Accept');
   await captureState(page, 'movement/signature-required');
+  await page.getByTestId('signature-pad').click();
+  await pressButton(page, 'Accept');
+  await captureState(page, 'movement/signature-too-short');
+  await pressButton(page, 'Clear');
   await signAndConfirm(page);
   await expectSyncState(page, 'Sent');
   await captureState(page, 'movement/receipt-kit');

@@ -48,6 +48,17 @@ test('sign-in', async ({page}) => {
   await captureState(page, 'auth/code-wrong');
 });
 
+test('a disabled account', async ({page, admin}) => {
+  const {email} = logins.operator;
+  const {items} = await admin.get('/operators');
+  const operator = items.find(item => item.email === email);
+  await admin.patch(`/operators/${operator.id}`, {active: false});
+  await openApp(page);
+  await signIn(page, email);
+  await expectText(page, 'Account disabled');
+  await captureState(page, 'auth/account-disabled');
+});
+
 test('choosing a point', async ({page}) => {
   await openApp(page);
   const releaseRequests = await holdRequests(page, '/points');

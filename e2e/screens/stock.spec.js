@@ -1,5 +1,6 @@
 import {openBoundApp, openTab, setControls} from '../support/app';
 import {expect, logins, test} from '../support/fixtures';
+import {createCounter} from '../support/handover';
 import {captureScreen, captureState} from '../support/screenshots';
 import {createPoint} from '../support/siteData';
 
@@ -9,6 +10,14 @@ test('the Stock tab with no catalog', async ({page, admin}) => {
   await openTab(page, 'Stock');
   await expect(page.getByText('No equipment yet')).toBeVisible();
   await captureState(page, 'stock/list-empty');
+});
+
+test('the Stock tab with nothing running low', async ({page, admin}) => {
+  await createCounter(admin);
+  await openBoundApp(page, admin);
+  await openTab(page, 'Stock');
+  await page.getByRole('radio', {name: /^Running low/}).click();
+  await captureState(page, 'stock/list-none-low');
 });
 
 test.describe('the demo site', () => {
