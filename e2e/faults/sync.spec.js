@@ -142,6 +142,16 @@ test.describe('on an approved device', () => {
     expect(await getShownQty(device)).toBe(3);
   });
 
+  test('an issue that the server refuses as malformed leaves the shown stock once archived', async () => {
+    const {id} = await recordIssue({qty: 11});
+    await device.services.sync.syncNow();
+    expect(await getShownQty(device)).toBe(0);
+
+    await device.services.movements.archive(id);
+
+    expect(await getShownQty(device)).toBe(6);
+  });
+
   test("a deleted employee's queued movement still changes stock", async ({
     admin,
   }) => {

@@ -1,4 +1,4 @@
-import {getSyncState} from '../domain/syncState';
+import {getMovementSyncStatus} from '../domain/syncState';
 import {IS_FOR_CURRENT_SERVER, SELECT_FAILED_IDS} from './sqlFragments';
 
 const PAGE_SIZE = 50;
@@ -13,12 +13,6 @@ function toLocalMovement(row) {
   const body = JSON.parse(row.body);
   const {categories, ...names} = JSON.parse(row.labels);
   const isEmployeeDeleted = row.is_employee_deleted === 1;
-  const serverError = JSON.parse(row.upload_error ?? row.server_error);
-  const syncState = getSyncState({
-    requestState: row.request_state,
-    serverError,
-    uploadCount: row.upload_count,
-  });
   return {
     ...body,
     ...names,
@@ -29,12 +23,15 @@ function toLocalMovement(row) {
       ...line,
       category: categories[line.itemId],
     })),
-    syncState,
-    serverStatus: row.server_status,
-    serverError,
-    canRetry:
-      syncState === 'failed' &&
-      (row.server_status !== 'dismissed' || row.upload_error !== null),
+    ...getMovementSyncStatus({
+      requestState: row.request_state,
+      requestError: JSON.parse(row.server_error),
+      internalErrorCount: row.internal_error_count,
+      serverStatus: row.server_status,
+      uploadCount: row.upload_count,
+      uploadError: JSON.parse(row.upload_error),
+      archival: JSON.parse(row.archival),
+    }),
   };
 }
 

@@ -80,4 +80,11 @@ export const MIGRATIONS = [
     )`,
     'CREATE INDEX uploads_by_movement ON uploads (movement_id)',
   ],
+  [
+    // The 500 replies to POST /movements since the last answer, and the time of the latest.
+    'ALTER TABLE movements ADD COLUMN internal_error_count INTEGER NOT NULL DEFAULT 0',
+    'ALTER TABLE movements ADD COLUMN internal_error_at INTEGER',
+    // {operatorName, archivedAt} once an operator has archived a movement that the server did not store.
+    'ALTER TABLE movements ADD COLUMN archival TEXT',
+  ],
 ];

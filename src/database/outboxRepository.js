@@ -5,6 +5,9 @@ import {
   SELECT_FAILED_IDS,
 } from './sqlFragments';
 
+// SQLite reads a negative LIMIT as none.
+const NO_LIMIT = -1;
+
 export async function hasMovement(sql, movementId) {
   const row = await sql.selectOne('SELECT 1 FROM movements WHERE id = ?', [
     movementId,
@@ -29,14 +32,16 @@ export async function insertMovement(sql, {serverId, body, labels}) {
   );
 }
 
-/** Returns the request body of the oldest movement that has no answer, or null. */
-export async function getNextUnansweredMovement(sql) {
-  const row = await sql.selectOne(
-    `SELECT body FROM movements
+/** Lists the movements that have no answer, in insertion order. */
+export async function listOutboxEntries(sql, {limit = NO_LIMIT} = {}) {
+  const rows = await sql.selectAll(
+    `SELECT body, internal_error_count AS internalErrorCount, internal_error_at AS internalErrorAt
+     FROM movements
      WHERE ${IS_FOR_CURRENT_SERVER} AND request_state <> 'answered'
-     ORDER BY sequence LIMIT 1`,
+     ORDER BY sequence LIMIT ?`,
+    [limit],
   );
-  return row && JSON.parse(row.body);
+  return rows.map(row => ({...row, body: JSON.parse(row.body)}));
 }
 
 export async function markMovementSending(sql, movementId) {
@@ -52,10 +57,22 @@ export async function requeueSendingMovements(sql) {
   );
 }
 
-/** Records the reply to POST /movements. `status` is null if the server did not store the movement. */
+export async function saveInternalError(sql, movementId, failedAtMs) {
+  await sql.execute(
+    'UPDATE movements SET internal_error_count = internal_error_count + 1, internal_error_at = ? WHERE id = ?',
+    [failedAtMs, movementId],
+  );
+}
+
+/**
+ * Records the reply to POST /movements. `status` is null if the server refused the request
+ * without storing it, which leaves a movement that it stored earlier in its status.
+ */
 export async function saveAnswer(sql, movementId, {status, error}) {
   await sql.execute(
-    `UPDATE movements SET request_state = 'answered', server_status = ?, server_error = ?
+    `UPDATE movements
+     SET request_state = 'answered', server_status = coalesce(?, server_status), server_error = ?,
+       internal_error_count = 0
      WHERE id = ? AND request_state <> 'answered'`,
     [status, error && JSON.stringify(error), movementId],
   );
@@ -64,7 +81,7 @@ export async function saveAnswer(sql, movementId, {status, error}) {
 /** Queues a failed movement and its refused files again. */
 export async function requeueMovement(sql, movementId) {
   await sql.execute(
-    "UPDATE movements SET request_state = 'queued', server_error = NULL WHERE id = ?",
+    "UPDATE movements SET request_state = 'queued', server_error = NULL, archival = NULL WHERE id = ?",
     [movementId],
   );
   await sql.execute(
@@ -73,11 +90,20 @@ export async function requeueMovement(sql, movementId) {
   );
 }
 
+/** Takes a movement out of the overlay and the failed count. Its row and files stay. */
+export async function saveArchival(sql, movementId, archival) {
+  await sql.execute('UPDATE movements SET archival = ? WHERE id = ?', [
+    JSON.stringify(archival),
+    movementId,
+  ]);
+}
+
 /** Records that the snapshot reports these movements as applied, dismissed or reversed. */
 export async function saveFinalStatus(sql, movementIds, {status, error}) {
   await sql.execute(
     `UPDATE movements
-     SET request_state = 'answered', server_status = ?, server_error = ?, is_in_snapshot = 1
+     SET request_state = 'answered', server_status = ?, server_error = ?, is_in_snapshot = 1,
+       internal_error_count = 0, archival = NULL
      WHERE id ${IN_JSON_ARRAY} AND NOT (is_in_snapshot AND server_status = ? AND request_state = 'answered')`,
     [
       status,
@@ -118,7 +144,7 @@ export async function requeueLostMovements(sql, deviceId, storedIds) {
 export async function listOverlayMovements(sql, deviceId) {
   const rows = await sql.selectAll(
     `SELECT body FROM movements
-     WHERE ${IS_FOR_CURRENT_SERVER} AND is_in_snapshot = 0
+     WHERE ${IS_FOR_CURRENT_SERVER} AND is_in_snapshot = 0 AND archival IS NULL
        AND (device_id = ? OR server_status IS NULL)
      ORDER BY sequence`,
     [deviceId],

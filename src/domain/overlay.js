@@ -1,6 +1,6 @@
 import {getDayStart, getDueAt} from './calendarDays';
 import {getHandoverTime} from './clock';
-import {findStockRow} from './stock';
+import {findStockRow, isRestockingLine} from './stock';
 
 function changeStock(view, movement, {itemId, size}, qtyChange) {
   if (movement.pointId !== view.pointId) {
@@ -26,11 +26,7 @@ function applyIncomingLine(view, movement, line) {
     return;
   }
   assignment.qty -= returnedQty;
-  const isRestocked =
-    movement.type === 'exchange'
-      ? line.reason === 'size'
-      : line.condition === 'good';
-  if (isRestocked) {
+  if (isRestockingLine(line)) {
     changeStock(view, movement, line, returnedQty);
   }
 }

@@ -9,3 +9,8 @@ export function getStockQty(stock, itemId, size) {
 export function isLowStock({qty, minimumQty}) {
   return Number.isInteger(minimumQty) && qty <= minimumQty;
 }
+
+/** Only a return in good condition, or an exchange for another size, goes back into stock. */
+export function isRestockingLine({condition, reason}) {
+  return condition === 'good' || reason === 'size';
+}

@@ -32,6 +32,10 @@ export function useRetryMovement() {
   return useMutation({mutationFn: useServices().movements.retry});
 }
 
+export function useArchiveMovement() {
+  return useMutation({mutationFn: useServices().movements.archive});
+}
+
 export function useMovementMediaUri(movementId, mediaId) {
   const {history} = useServices();
   const syncState = useLocalMovement(movementId).data?.syncState;

@@ -5,6 +5,7 @@ import {
   hasMovement,
   insertMovement,
   requeueMovement,
+  saveArchival,
 } from '../database/outboxRepository';
 import {getEmployee, listItems} from '../database/snapshotRepository';
 import {insertUpload} from '../database/uploadRepository';
@@ -90,5 +91,18 @@ export function createMovements({
     sync.syncNow();
   }
 
-  return {confirm, retry};
+  /** Stops counting a movement that the server refused without storing. `retry` undoes it. */
+  function archive(movementId) {
+    return storage.write(async sql => {
+      if ((await getLocalMovement(sql, movementId))?.canArchive) {
+        const {clockOffsetMs} = await getMetadata(sql);
+        await saveArchival(sql, movementId, {
+          operatorName: selectOperator(store.getState()).name,
+          archivedAt: new Date(Date.now() + clockOffsetMs).toISOString(),
+        });
+      }
+    });
+  }
+
+  return {confirm, retry, archive};
 }

@@ -1,6 +1,6 @@
 import {selectDeviceStatus, selectHasSnapshot} from '../store/deviceSlice';
 import {syncStatusChanged} from '../store/syncSlice';
-import {sendQueuedMovements} from '../sync/outbox';
+import {createOutboxSender} from '../sync/outbox';
 import {createRetryingTask} from '../sync/retryingTask';
 import {createSnapshotFetcher} from '../sync/snapshotFetcher';
 import {sendPendingUploads} from '../sync/uploads';
@@ -40,10 +40,13 @@ export function createSyncTasks({
     sendPendingUploads({...dependencies, canSend}),
   );
 
-  const movements = createTask(canSend, () =>
-    sendQueuedMovements({
+  const movements = createTask(
+    canSend,
+    createOutboxSender({
       ...dependencies,
       canSend,
+      // A movement must not inherit the long delay that a stalled one has reached.
+      onFirstAttempt: () => movements.resetBackoff(),
       onAnswered() {
         uploads.run();
         snapshot.runUnlessBackingOff();

@@ -7,6 +7,11 @@ export function isPermanentFailure({status}) {
   );
 }
 
+/** Tells whether the API failed on this request, as opposed to an outage (502, 503, 504 or no reply). */
+export function isInternalError({status}) {
+  return status === 500;
+}
+
 export function toStoredError({code, details}) {
   return {code, details: details ?? null};
 }

@@ -56,6 +56,12 @@ export async function startTerminal({stockQty = 6, data, ...options} = {}) {
       const photos = await addPhotos(input.id, photoCount);
       return terminal.services.movements.confirm({...input, photos});
     },
+    /** Confirms an issue and returns its id once the sync tasks are idle. */
+    async issueAndSync(issueOptions) {
+      const movementId = await terminal.issue(issueOptions);
+      await terminal.waitUntilIdle();
+      return movementId;
+    },
     async queueIssuesOffline(movementCount) {
       terminal.platform.network.setOnline(false);
       const movementIds = [];

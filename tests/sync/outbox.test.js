@@ -24,14 +24,8 @@ beforeEach(async () => {
   terminal = await startTerminal();
 });
 
-async function issueAndWait() {
-  const movementId = await terminal.issue();
-  await terminal.waitUntilIdle();
-  return movementId;
-}
-
 test('a movement confirmed online is sent at once', async () => {
-  const movementId = await issueAndWait();
+  const movementId = await terminal.issueAndSync();
 
   expect(await terminal.getSyncState(movementId)).toBe('sent');
 });
@@ -54,7 +48,7 @@ test('reconnecting sends the queued movements in insertion order', async () => {
 
 test('retries come after 5 s, 30 s, 2 min and then every 10 min', async () => {
   terminal.server.on(POST_MOVEMENT, failConnection);
-  await issueAndWait();
+  await terminal.issueAndSync();
 
   for (const delayMs of [5_000, 30_000, 120_000, 600_000, 600_000]) {
     const requestCount = terminal.countRequests(POST_MOVEMENT);
@@ -75,7 +69,7 @@ test.each([
   ['JSON from another service', () => ({ok: true})],
 ])('%s leaves the movement queued until the retry', async (_, handler) => {
   const restoreRoute = terminal.server.on(POST_MOVEMENT, handler);
-  const movementId = await issueAndWait();
+  const movementId = await terminal.issueAndSync();
   expect(await terminal.getSyncState(movementId)).toBe('queued');
 
   restoreRoute();
@@ -87,7 +81,7 @@ test.each([
 test('a 403 leaves the movement queued', async () => {
   terminal.server.on(POST_MOVEMENT, () => replyWithError(403, 'forbidden'));
 
-  const movementId = await issueAndWait();
+  const movementId = await terminal.issueAndSync();
 
   expect(await terminal.getSyncState(movementId)).toBe('queued');
 });
@@ -106,7 +100,7 @@ test('a movement that must be retried keeps its successors waiting', async () =>
 test('a rejected movement is failed with its reason', async () => {
   terminal.server.on(POST_MOVEMENT, rejectAsOutOfStock);
 
-  const movementId = await issueAndWait();
+  const movementId = await terminal.issueAndSync();
 
   expect(await terminal.getMovement(movementId)).toMatchObject({
     syncState: 'failed',
@@ -121,7 +115,7 @@ test('a rejected movement is failed with its reason', async () => {
 
 test('a rejected movement is not retried automatically', async () => {
   terminal.server.on(POST_MOVEMENT, rejectAsOutOfStock);
-  await issueAndWait();
+  await terminal.issueAndSync();
 
   await terminal.advanceTime(600_000);
   await terminal.services.sync.syncNow();
@@ -142,7 +136,7 @@ test('a rejected movement does not block later ones', async () => {
 
 test('Retry sends the same body again', async () => {
   const restoreRoute = terminal.server.on(POST_MOVEMENT, rejectAsOutOfStock);
-  const movementId = await issueAndWait();
+  const movementId = await terminal.issueAndSync();
   restoreRoute();
 
   await terminal.services.movements.retry(movementId);
@@ -155,7 +149,7 @@ test('Retry sends the same body again', async () => {
 
 test('a rejected movement that an administrator applies becomes sent', async () => {
   terminal.server.on(POST_MOVEMENT, rejectAsOutOfStock);
-  const id = await issueAndWait();
+  const id = await terminal.issueAndSync();
 
   terminal.server.data.movementStatuses = [{id, status: 'applied'}];
   await terminal.services.sync.pullChanges();
@@ -165,7 +159,7 @@ test('a rejected movement that an administrator applies becomes sent', async () 
 
 test('a dismissed movement offers no Retry and is not counted as failed', async () => {
   terminal.server.on(POST_MOVEMENT, rejectAsOutOfStock);
-  const id = await issueAndWait();
+  const id = await terminal.issueAndSync();
 
   terminal.server.data.movementStatuses = [{id, status: 'dismissed'}];
   await terminal.services.sync.pullChanges();
@@ -189,7 +183,7 @@ test('a movement that was being sent is queued again after a restart', async () 
 
 test('returning to the foreground sends without waiting for the retry', async () => {
   const restoreRoute = terminal.server.on(POST_MOVEMENT, failConnection);
-  const movementId = await issueAndWait();
+  const movementId = await terminal.issueAndSync();
   await terminal.services.sync.setForeground(false);
   await terminal.waitUntilIdle();
   restoreRoute();

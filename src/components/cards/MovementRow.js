@@ -5,16 +5,22 @@ import {MovementTypeIcon} from '../basics/IconBadge';
 import {StatusPill, SyncBadge} from '../feedback/StatusPill';
 import {ListRow} from '../lists/ListRow';
 
-const VOID_STATUSES = ['dismissed', 'reversed'];
+export function MovementBadge({movement: {syncState, voidStatus}}) {
+  const {t} = useTranslation();
+  return voidStatus ? (
+    <StatusPill icon="cancel" label={t(`voidStatuses.${voidStatus}`)} />
+  ) : (
+    <SyncBadge state={syncState} />
+  );
+}
 
 /** A row for one of this device's movements. A failed one shows its reason in place of its lines. */
 export function MovementRow({movement, ...rowProps}) {
   const {t} = useTranslation();
   const format = useFormat();
-  const {type, syncState, serverStatus, serverError, isEmployeeDeleted} =
+  const {type, syncState, voidStatus, serverError, isEmployeeDeleted} =
     movement;
-  const isVoid = VOID_STATUSES.includes(serverStatus);
-  const showsError = syncState === 'failed' && !isVoid;
+  const showsError = syncState === 'failed' && !voidStatus;
   const title = format.formatMovementEmployee(movement);
   const subtitle = showsError
     ? getErrorMessage(serverError, t)
@@ -22,8 +28,8 @@ export function MovementRow({movement, ...rowProps}) {
         format.formatMovementLines(movement.lines),
         format.formatTime(movement.handedOverAt),
       );
-  const status = isVoid
-    ? t(`voidStatuses.${serverStatus}`)
+  const status = voidStatus
+    ? t(`voidStatuses.${voidStatus}`)
     : t(`syncStates.${syncState}`);
   return (
     <ListRow
@@ -35,13 +41,7 @@ export function MovementRow({movement, ...rowProps}) {
       muted={isEmployeeDeleted}
       subtitle={subtitle}
       subtitleColor={showsError ? 'error' : 'secondary'}
-      trailing={
-        isVoid ? (
-          <StatusPill icon="cancel" label={status} />
-        ) : (
-          <SyncBadge state={syncState} />
-        )
-      }
+      trailing={<MovementBadge movement={movement} />}
       {...rowProps}
     />
   );

@@ -10,6 +10,7 @@ import {
   buildIncomingLine,
   buildMovementInput,
 } from '../../support/builders';
+import {pressButton} from '../../support/interactions';
 import {renderApp, TABLET} from '../../support/renderApp';
 import {replyWithError} from '../../support/replies';
 import {startTerminal} from '../../support/startTerminal';
@@ -29,22 +30,16 @@ beforeEach(async () => {
   terminal = await startTerminal({platform: createTestPlatform()});
 });
 
-async function sendIssue(options) {
-  const movementId = await terminal.issue(options);
-  await terminal.waitUntilIdle();
-  return movementId;
-}
-
 async function sendRejectedIssue() {
   const restoreRoute = terminal.server.on('POST /movements', () =>
     replyWithError(409, 'out_of_stock', OUT_OF_STOCK),
   );
-  const movementId = await sendIssue();
+  const movementId = await terminal.issueAndSync();
   restoreRoute();
   return movementId;
 }
 
-async function sendIssueDaysAgo(dayCount, send = sendIssue) {
+async function sendIssueDaysAgo(dayCount, send = terminal.issueAndSync) {
   terminal.server.on('GET /snapshot', ({next}) => ({
     ...next(),
     serverTime: new Date(Date.now() - dayCount * DAY_MS).toISOString(),
@@ -90,7 +85,7 @@ describe('the list', () => {
 
   test('filters by type', async () => {
     const {employee, item} = terminal;
-    const issue = await terminal.getMovement(await sendIssue());
+    const issue = await terminal.getMovement(await terminal.issueAndSync());
     const line = buildIncomingLine(
       buildAssignment(employee, item, {id: issue.lines[0].id}),
       {condition: 'good'},
@@ -126,7 +121,7 @@ describe('the list', () => {
 
   test('finds failed movements outside the period, and only those', async () => {
     await sendIssueDaysAgo(10, sendRejectedIssue);
-    await sendIssue();
+    await terminal.issueAndSync();
     await openHistory();
 
     await fireEventAsync.press(
@@ -140,7 +135,7 @@ describe('the list', () => {
   });
 
   test('sits beside the open movement on a tablet', async () => {
-    await sendIssue();
+    await terminal.issueAndSync();
     await openHistory({window: TABLET});
 
     await fireEventAsync.press(await findRow());
@@ -201,7 +196,7 @@ describe('the detail', () => {
   });
 
   test('shows nothing personal about a deleted employee', async () => {
-    await sendIssue();
+    await terminal.issueAndSync();
     terminal.server.data.employees = [];
     terminal.server.data.deleted.employeeIds = [terminal.employee.id];
     await terminal.services.sync.syncNow();
@@ -212,8 +207,70 @@ describe('the detail', () => {
   });
 });
 
+describe('a movement that the server refused without storing', () => {
+  let movementId;
+
+  beforeEach(async () => {
+    terminal.server.on('POST /movements', () =>
+      replyWithError(422, 'validation_failed'),
+    );
+    movementId = await terminal.issueAndSync();
+  });
+
+  test('says that the only copy is on this device', async () => {
+    await openMovement();
+
+    expect(screen.getByText(/only signed copy/)).toBeOnTheScreen();
+  });
+
+  test('shows the error code for an administrator', async () => {
+    await openMovement();
+
+    expect(screen.getByText('validation_failed')).toBeOnTheScreen();
+  });
+
+  test('is archived after a confirmation', async () => {
+    await openMovement();
+
+    await pressButton('Archive');
+    await pressButton('Archive movement');
+
+    expect(await screen.findByText(/^Archived by Ana Costa/)).toBeOnTheScreen();
+  });
+
+  test('is not archived when the confirmation is cancelled', async () => {
+    await openMovement();
+
+    await pressButton('Archive');
+    await pressButton('Cancel');
+
+    expect(terminal.getSyncStatus().failedCount).toBe(1);
+  });
+
+  test('stays in the list once archived', async () => {
+    await terminal.services.movements.archive(movementId);
+
+    await openHistory();
+
+    expect(await findRow(/Archived$/)).toBeOnTheScreen();
+  });
+});
+
+test('a stalled movement says that the server keeps failing', async () => {
+  terminal.server.on('POST /movements', () =>
+    replyWithError(500, 'internal_error'),
+  );
+  await terminal.issueAndSync();
+  await terminal.services.sync.syncNow();
+  await terminal.services.sync.syncNow();
+
+  await openMovement();
+
+  expect(screen.getByText(/server keeps failing/)).toBeOnTheScreen();
+});
+
 test('"Deleted employee" is in italics', async () => {
-  await sendIssue();
+  await terminal.issueAndSync();
   terminal.server.data.deleted.employeeIds = [terminal.employee.id];
   await terminal.services.sync.syncNow();
 
@@ -230,7 +287,7 @@ test(`"Today" is the server's day on a device whose clock is two days ahead`, as
     serverTime: new Date(Date.now() - 2 * DAY_MS).toISOString(),
   }));
   await terminal.services.sync.syncNow();
-  await sendIssue();
+  await terminal.issueAndSync();
 
   await openHistory();
 

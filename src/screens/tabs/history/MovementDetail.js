@@ -1,45 +1,18 @@
 import {useTranslation} from 'react-i18next';
 import {
-  Banner,
-  Button,
   Card,
   DetailGrid,
-  ErrorBanner,
   QueryView,
   Screen,
   StateView,
-  SyncBadge,
 } from '../../../components';
+import {MovementBadge} from '../../../components/cards/MovementRow';
 import {MovementEmployeeCard} from '../../../components/cards/MovementEmployeeCard';
 import {MovementEvidence} from '../../../components/cards/MovementEvidence';
 import {MovementLinesCard} from '../../../components/cards/MovementLinesCard';
-import {getErrorMessage} from '../../../formatting';
-import {
-  useLocalMovement,
-  useMovementMediaUri,
-  useRetryMovement,
-} from '../../../queries/history';
-
-function StatusBanners({movement}) {
-  const {t} = useTranslation('history');
-  const {syncState, serverStatus, serverError} = movement;
-  return (
-    <>
-      {syncState === 'failed' && (
-        <Banner tone="error" message={getErrorMessage(serverError, t)} />
-      )}
-      {syncState === 'queued' && (
-        <Banner icon="clock-outline" message={t('detail.queued')} />
-      )}
-      {['rejected', 'dismissed', 'reversed'].includes(serverStatus) && (
-        <Banner
-          tone="primary"
-          message={t(`detail.serverStatuses.${serverStatus}`)}
-        />
-      )}
-    </>
-  );
-}
+import {useLocalMovement, useMovementMediaUri} from '../../../queries/history';
+import {FailedMovementActions} from './FailedMovementActions';
+import {StatusBanners} from './StatusBanners';
 
 function FactsCard({movement}) {
   const {t} = useTranslation('history');
@@ -61,26 +34,15 @@ function FactsCard({movement}) {
               ? t('detail.hasLocation')
               : t('detail.hasNoLocation'),
           },
+          movement.refusalCode && {
+            label: t('detail.errorCode'),
+            value: movement.refusalCode,
+            fullWidth: true,
+          },
           {label: t('detail.id'), value: movement.id, fullWidth: true},
         ]}
       />
     </Card>
-  );
-}
-
-function RetryAction({movementId}) {
-  const {t} = useTranslation('history');
-  const retry = useRetryMovement();
-  return (
-    <>
-      <ErrorBanner error={retry.error} />
-      <Button
-        icon="refresh"
-        label={t('detail.retry')}
-        loading={retry.isPending}
-        onPress={() => retry.mutate(movementId)}
-      />
-    </>
   );
 }
 
@@ -96,8 +58,10 @@ export function MovementDetail({movementId}) {
           ? t(`common:movementTypes.${movement.type}`)
           : t('detail.title')
       }
-      headerAction={movement && <SyncBadge state={movement.syncState} />}
-      footer={movement?.canRetry && <RetryAction movementId={movementId} />}>
+      headerAction={movement && <MovementBadge movement={movement} />}
+      footer={
+        movement?.canRetry && <FailedMovementActions movement={movement} />
+      }>
       <QueryView query={query}>
         {() =>
           movement ? (
