@@ -64,6 +64,13 @@ module.exports = {
           'error',
           {object: 'Alert', property: 'alert', message: 'Use a sheet.'},
         ],
+        'no-restricted-syntax': [
+          'error',
+          {
+            selector: "JSXExpressionContainer > Literal[value=' ']",
+            message: 'React Native rejects a string outside <Text>.',
+          },
+        ],
       },
     },
     {files: ['dev/**', 'e2e/**'], env: {browser: true, node: true}},

@@ -8,12 +8,14 @@ export {
   MOVEMENT_TYPE_BADGES,
   MovementTypeIcon,
 } from './basics/IconBadge';
+export {SignatureImage} from './basics/SignatureImage';
 export {Spinner} from './basics/Spinner';
 export {Text} from './basics/Text';
 export {Touchable} from './basics/Touchable';
 export {Button, ButtonRow} from './buttons/Button';
 export {Chip, ChipGroup, ChipScroller} from './buttons/Chip';
 export {IconButton} from './buttons/IconButton';
+export {SignOutButton} from './buttons/SignOutButton';
 export {Card} from './cards/Card';
 export {DetailGrid} from './cards/DetailGrid';
 export {MenuTile} from './cards/MenuTile';
@@ -22,7 +24,14 @@ export {StatCard} from './cards/StatCard';
 export {Banner, ErrorBanner, InlineError} from './feedback/Banner';
 export {ProgressBar} from './feedback/ProgressBar';
 export {QueryView} from './feedback/QueryView';
-export {Skeleton, SkeletonList} from './feedback/Skeleton';
+export {
+  Skeleton,
+  SkeletonForm,
+  SkeletonGroup,
+  SkeletonList,
+  SkeletonText,
+} from './feedback/Skeleton';
+export {SnapshotAgeBanner} from './feedback/SnapshotAgeBanner';
 export {ErrorState, StateView} from './feedback/StateView';
 export {StatusPill, SyncBadge} from './feedback/StatusPill';
 export {SuccessMotion} from './feedback/SuccessMotion';
@@ -49,15 +58,18 @@ export {QuantityStepper} from './inputs/QuantityStepper';
 export {SearchField, useSearch} from './inputs/SearchField';
 export {SwitchRow} from './inputs/SwitchRow';
 export {TextInput} from './inputs/TextInput';
+export {ActivityArea} from './layout/ActivityArea';
 export {Column, Divider, Grid, Row} from './layout/Flex';
 export {SideBySide} from './layout/SideBySide';
 export {useCloseScreen} from './layout/PaneContext';
 export {Screen} from './layout/Screen';
 export {ScreenHeader} from './layout/ScreenHeader';
 export {SectionHeader} from './layout/SectionHeader';
-export {TwoPane, useDetailSelection} from './layout/TwoPane';
+export {TwoPane} from './layout/TwoPane';
+export {useDetailSelection} from './layout/useDetailSelection';
 export {TabBarEdgeContext} from './layout/useScreenInsets';
 export {CardList, GroupedRow} from './lists/CardList';
+export {ListDetailScreen} from './lists/ListDetailScreen';
 export {ListRow, SelectionMark} from './lists/ListRow';
 export {ListScreen} from './lists/ListScreen';
 export {QueryList} from './lists/QueryList';

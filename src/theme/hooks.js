@@ -2,7 +2,11 @@ import {useEffect, useMemo, useState} from 'react';
 import {AccessibilityInfo, StyleSheet, useWindowDimensions} from 'react-native';
 import {useTheme} from 'react-native-paper';
 
-import {LARGE_TEXT_MIN_SCALE, WIDE_LAYOUT_MIN_WIDTH} from './metrics';
+import {
+  LARGE_TEXT_MIN_SCALE,
+  TABLET_MIN_SIDE,
+  WIDE_LAYOUT_MIN_WIDTH,
+} from './metrics';
 
 /** @returns {typeof import('./themes').lightTheme} */
 export function useAppTheme() {
@@ -19,6 +23,12 @@ export function createThemedStyles(buildStyles) {
 
 export function useIsWide() {
   return useWindowDimensions().width >= WIDE_LAYOUT_MIN_WIDTH;
+}
+
+/** Unlike `useIsWide`, this does not change when the device is rotated. */
+export function useIsTablet() {
+  const {width, height} = useWindowDimensions();
+  return Math.min(width, height) >= TABLET_MIN_SIDE;
 }
 
 export function useIsLargeText() {

@@ -9,4 +9,5 @@ export const MIN_TARGET_SIZE = 48;
 export const CONTROL_HEIGHT = 54;
 
 export const WIDE_LAYOUT_MIN_WIDTH = 840;
+export const TABLET_MIN_SIDE = 600;
 export const LARGE_TEXT_MIN_SCALE = 1.4;

@@ -7,6 +7,7 @@ import {
   MIN_TARGET_SIZE,
   radius,
   spacing,
+  useIsLargeText,
 } from '../../theme';
 import {Icon} from '../basics/Icon';
 import {Spinner} from '../basics/Spinner';
@@ -36,6 +37,8 @@ export function Button({
   ...touchableProps
 }) {
   const styles = useStyles();
+  // Large text needs the icon's width to stay on one line.
+  const showsIcon = !useIsLargeText() && Boolean(icon) && !loading;
   const isDisabled = disabled || Boolean(disabledReason);
   const {container} = VARIANTS[variant];
   const color = isDisabled ? 'secondary' : VARIANTS[variant].color;
@@ -62,7 +65,7 @@ export function Button({
         ]}
         {...touchableProps}>
         {loading && <Spinner color={color} aria-hidden />}
-        {!loading && icon && <Icon name={icon} size={22} color={color} />}
+        {showsIcon && <Icon name={icon} size={22} color={color} />}
         <Text
           variant="button"
           color={color}

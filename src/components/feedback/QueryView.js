@@ -1,9 +1,9 @@
 import {Card} from '../cards/Card';
-import {SkeletonList} from './Skeleton';
+import {SkeletonDetail} from './Skeleton';
 import {ErrorState} from './StateView';
 
 /** Renders `children(data)` once `query` has data, and its loading or error state until then. */
-export function QueryView({query, skeleton = <SkeletonList />, children}) {
+export function QueryView({query, skeleton = <SkeletonDetail />, children}) {
   if (query.data !== undefined) {
     return children(query.data);
   }

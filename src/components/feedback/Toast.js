@@ -1,3 +1,4 @@
+import {NavigationContext, useIsFocused} from '@react-navigation/native';
 import {
   createContext,
   useCallback,
@@ -6,27 +7,33 @@ import {
   useState,
 } from 'react';
 import {AccessibilityInfo, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {contentWidths, createThemedStyles, radius, spacing} from '../../theme';
+import {
+  createThemedStyles,
+  MIN_TARGET_SIZE,
+  radius,
+  spacing,
+} from '../../theme';
+import {Icon} from '../basics/Icon';
 import {Text} from '../basics/Text';
+import {Row} from '../layout/Flex';
 
 const VISIBLE_MS = 3500;
-// Clears the tab bar and a pinned action bar.
-const BOTTOM_OFFSET = 92;
 
-const ToastContext = createContext(null);
+const ShowToastContext = createContext(null);
+const CurrentToastContext = createContext(null);
 
-/** Returns `showToast(message)`. */
+/** Returns `showToast(message, {icon})`. The default icon is a check mark. */
 export function useToast() {
-  return useContext(ToastContext);
+  return useContext(ShowToastContext);
 }
 
 export function ToastProvider({children}) {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const [toast, setToast] = useState(null);
-  const showToast = useCallback(message => setToast({message}), []);
+  const showToast = useCallback(
+    (message, {icon = 'check-circle'} = {}) => setToast({message, icon}),
+    [],
+  );
 
   useEffect(() => {
     if (!toast) {
@@ -38,34 +45,50 @@ export function ToastProvider({children}) {
   }, [toast]);
 
   return (
-    <ToastContext.Provider value={showToast}>
-      {children}
-      {toast && (
-        <View style={[styles.overlay, {bottom: insets.bottom + BOTTOM_OFFSET}]}>
-          <View role="status" style={styles.toast}>
-            <Text variant="bodyStrong" color="inverseOnSurface">
-              {toast.message}
-            </Text>
-          </View>
-        </View>
-      )}
-    </ToastContext.Provider>
+    <ShowToastContext.Provider value={showToast}>
+      <CurrentToastContext.Provider value={toast}>
+        {children}
+      </CurrentToastContext.Provider>
+    </ShowToastContext.Provider>
+  );
+}
+
+/** Shows the current toast on the focused screen. It takes space in the layout, so it covers nothing. */
+export function ToastOutlet({style}) {
+  const toast = useContext(CurrentToastContext);
+  // Start-up screens render outside a navigator, where useIsFocused throws.
+  const isInNavigator = Boolean(useContext(NavigationContext));
+  return toast && isInNavigator ? <Toast {...toast} style={style} /> : null;
+}
+
+function Toast({message, icon, style}) {
+  const styles = useStyles();
+  if (!useIsFocused()) {
+    return null;
+  }
+  return (
+    <View style={style}>
+      <Row role="status" style={styles.toast}>
+        <Icon name={icon} size={20} color="inverseOnSurface" />
+        <Text
+          variant="bodyStrong"
+          color="inverseOnSurface"
+          style={styles.message}>
+          {message}
+        </Text>
+      </Row>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(({colors}) => ({
-  overlay: {
-    position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
-    alignItems: 'center',
-    pointerEvents: 'none',
-  },
   toast: {
-    maxWidth: contentWidths.narrow,
+    minHeight: MIN_TARGET_SIZE,
+    marginVertical: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radius.control,
     backgroundColor: colors.inverseSurface,
   },
+  message: {flex: 1},
 }));

@@ -33,17 +33,30 @@ export function Row({
   );
 }
 
-/** Lays children out in equal cells. Large text halves the column count. */
-export function Grid({columns = 2, gap = 'md', children, style}) {
+/**
+ * Lays children out in equal cells. Large text halves the column count.
+ * With `fillsLastRow`, the cells of an incomplete row share its whole width.
+ */
+export function Grid({
+  columns = 2,
+  gap = 'md',
+  fillsLastRow = false,
+  children,
+  style,
+}) {
   const columnCount = useIsLargeText() ? Math.ceil(columns / 2) : columns;
   const cells = Children.toArray(children);
   const rows = Array.from(
     {length: Math.ceil(cells.length / columnCount)},
-    (_, rowIndex) =>
-      Array.from(
-        {length: columnCount},
-        (__, columnIndex) => cells[rowIndex * columnCount + columnIndex],
-      ),
+    (_, rowIndex) => {
+      const row = cells.slice(
+        rowIndex * columnCount,
+        (rowIndex + 1) * columnCount,
+      );
+      return fillsLastRow
+        ? row
+        : Array.from({length: columnCount}, (__, index) => row[index]);
+    },
   );
   return (
     <Column gap={gap} style={style}>

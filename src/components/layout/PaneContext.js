@@ -1,7 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {createContext, useContext} from 'react';
 
-/** Set inside TwoPane: `{ isDetail, goBack, closeDetail, setHasUnsavedChanges }`. */
+/**
+ * Set by TwoPane: `{ isBesideDetail }` in the list pane, and
+ * `{ isDetail, goBack, closeDetail, setHasUnsavedChanges }` in the detail pane.
+ */
 export const PaneContext = createContext({isDetail: false});
 
 /** Returns a function that closes the current screen, whether it is a route or a detail pane. */

@@ -1,3 +1,4 @@
+import {useContext} from 'react';
 import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 
 import {
@@ -6,6 +7,8 @@ import {
   spacing,
   useIsWide,
 } from '../../theme';
+import {ToastOutlet} from '../feedback/Toast';
+import {PaneContext} from './PaneContext';
 import {ScreenHeader} from './ScreenHeader';
 import {useIsShortLandscape} from './useIsShortLandscape';
 import {useRefreshControl} from './useRefreshControl';
@@ -34,6 +37,7 @@ export function Screen({
   const insets = useScreenInsets();
   const isWide = useIsWide();
   const isShort = useIsShortLandscape();
+  const {isBesideDetail} = useContext(PaneContext);
   const refreshControl = useRefreshControl(onRefresh);
 
   const columnStyle = [
@@ -87,6 +91,11 @@ export function Screen({
             style={[bodyStyle, styles.fill, {paddingBottom: bodyBottomInset}]}>
             {children}
           </View>
+        )}
+        {!isBesideDetail && (
+          <ToastOutlet
+            style={[columnStyle, {paddingBottom: bodyBottomInset}]}
+          />
         )}
       </View>
       {footer ? (

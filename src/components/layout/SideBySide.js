@@ -9,7 +9,7 @@ export function SideBySide({start, end, style}) {
   return (
     <Column style={[isWide && styles.row, style]}>
       <Column style={isWide && styles.column}>{start}</Column>
-      <Column style={isWide && styles.column}>{end}</Column>
+      {end ? <Column style={isWide && styles.column}>{end}</Column> : null}
     </Column>
   );
 }

@@ -1,68 +1,53 @@
-import {useFocusEffect, useNavigation} from '@react-navigation/native';
-import {useCallback, useMemo, useState} from 'react';
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useLayoutEffect, useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
 import {BackHandler, View} from 'react-native';
 
 import {createThemedStyles, useIsWide} from '../../theme';
 import {StateView} from '../feedback/StateView';
 import {DiscardSheet} from '../sheets/DiscardSheet';
+import {ActivityArea} from './ActivityArea';
 import {PaneContext} from './PaneContext';
 
 /**
- * Tracks the open row of a TwoPane. A narrow window pushes `routeName` instead, with the id in
- * the route parameter `paramName`.
+ * Selects `defaultId` in a wide window, until the user chooses a row or touches the detail.
+ * It does not follow later changes of `defaultId`, so a live update never swaps the open record.
  */
-export function useDetailSelection(routeName, paramName) {
-  const navigation = useNavigation();
+function useDefaultSelection({isUntouched, setSelectedId}, defaultId) {
   const isWide = useIsWide();
-  const [selectedId, setSelectedId] = useState(null);
-  const [blockedSelection, setBlockedSelection] = useState(null);
-  const [hasUnsavedChanges, setHasUnsavedChanges] = useState(false);
-  const closeDetail = useCallback(() => setSelectedId(null), []);
-
-  const requestSelection = useCallback(
-    id => {
-      if (hasUnsavedChanges && id !== selectedId) {
-        setBlockedSelection({id});
-      } else {
-        setSelectedId(id);
-      }
-    },
-    [hasUnsavedChanges, selectedId],
-  );
-
-  return {
-    selectedId,
-    openDetail: id =>
-      isWide
-        ? requestSelection(id)
-        : navigation.navigate(routeName, {[paramName]: id}),
-    closeDetail,
-    requestSelection,
-    setHasUnsavedChanges,
-    discardSheetProps: {
-      visible: blockedSelection !== null,
-      onClose: () => setBlockedSelection(null),
-      onDiscard: () => setSelectedId(blockedSelection.id),
-    },
-  };
+  useLayoutEffect(() => {
+    if (isUntouched) {
+      setSelectedId(currentId => (isWide ? (currentId ?? defaultId) : null));
+    }
+  }, [isUntouched, isWide, defaultId, setSelectedId]);
 }
 
 /**
  * Shows `list` beside the selected row's detail. When the window narrows with a detail open
  * (a tablet is rotated), the detail stays mounted and takes the whole width.
  */
-export function TwoPane({selection, list, renderDetail, placeholder}) {
+export function TwoPane({
+  selection,
+  defaultId = null,
+  list,
+  renderDetail,
+  placeholder,
+}) {
+  const {t} = useTranslation();
   const styles = useStyles();
   const isWide = useIsWide();
   const {
     selectedId,
     closeDetail,
+    markTouched,
     requestSelection,
     setHasUnsavedChanges,
     discardSheetProps,
   } = selection;
   const hasDetail = selectedId !== null;
   const isListHidden = hasDetail && !isWide;
+
+  useDefaultSelection(selection, defaultId);
 
   useFocusEffect(
     useCallback(() => {
@@ -80,7 +65,8 @@ export function TwoPane({selection, list, renderDetail, placeholder}) {
     }, [isListHidden, requestSelection]),
   );
 
-  const pane = useMemo(
+  const listPane = useMemo(() => ({isBesideDetail: hasDetail}), [hasDetail]);
+  const detailPane = useMemo(
     () => ({
       isDetail: true,
       goBack: isWide ? null : () => requestSelection(null),
@@ -98,18 +84,18 @@ export function TwoPane({selection, list, renderDetail, placeholder}) {
             ? styles.listPane
             : [styles.fill, isListHidden && styles.hidden]
         }>
-        {list}
+        <PaneContext.Provider value={listPane}>{list}</PaneContext.Provider>
       </View>
       {hasDetail && (
-        <View key={selectedId} style={styles.fill}>
-          <PaneContext.Provider value={pane}>
+        <ActivityArea key={selectedId} onActivity={markTouched}>
+          <PaneContext.Provider value={detailPane}>
             {renderDetail(selectedId)}
           </PaneContext.Provider>
-        </View>
+        </ActivityArea>
       )}
       {!hasDetail && isWide && (
         <View style={[styles.fill, styles.placeholder]}>
-          <StateView {...placeholder} />
+          <StateView message={t('states.chooseMessage')} {...placeholder} />
         </View>
       )}
       <DiscardSheet {...discardSheetProps} />

@@ -13,7 +13,7 @@ import {SectionHeader} from '../layout/SectionHeader';
 import {useRefreshControl} from '../layout/useRefreshControl';
 import {GroupedRow} from './CardList';
 
-function getQueryItems({items, data}) {
+export function getQueryItems({items, data}) {
   return items ?? data?.items ?? data ?? [];
 }
 

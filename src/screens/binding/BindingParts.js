@@ -1,10 +1,16 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {Banner, Column, IconButton, Screen, StateView} from '../../components';
+import {
+  Banner,
+  Column,
+  IconButton,
+  Screen,
+  SignOutButton,
+  StateView,
+} from '../../components';
 import {selectIsAdmin} from '../../store/sessionSlice';
 import {selectSyncStatus} from '../../store/syncSlice';
-import {SignOutButton} from '../auth/SignOutButton';
 
 /** Stands in for the Admin and Settings tabs, which an unbound device does not have. */
 export function BindingHeaderActions() {

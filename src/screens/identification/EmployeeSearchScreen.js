@@ -11,6 +11,7 @@ import {
   QueryList,
   Screen,
   SearchField,
+  SnapshotAgeBanner,
   StatusPill,
   useSearch,
 } from '../../components';
@@ -21,7 +22,6 @@ import {MANUAL_IDENTIFICATION} from '../../domain/identification';
 import {getErrorMessage, useFormat} from '../../formatting';
 import {useRosterSearch} from '../../queries/roster';
 import {selectIsOnline} from '../../store/syncSlice';
-import {SnapshotAgeBanner} from './SnapshotAgeBanner';
 
 export function EmployeeSearchScreen({navigation, route}) {
   const isOnline = useSelector(selectIsOnline);

@@ -2,7 +2,13 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
-import {Button, Screen, SideBySide} from '../../components';
+import {
+  ActivityArea,
+  Button,
+  Screen,
+  SideBySide,
+  SnapshotAgeBanner,
+} from '../../components';
 import {
   createDraft,
   createExchangeLines,
@@ -12,8 +18,6 @@ import {openDraft} from '../../store/movementDraftSlice';
 import {selectOperator} from '../../store/sessionSlice';
 import {useIsWide} from '../../theme';
 import {DeletionRequestSheet} from '../admin/dataRequests/DeletionRequestSheet';
-import {SnapshotAgeBanner} from '../identification/SnapshotAgeBanner';
-import {ActivityArea} from './ActivityArea';
 import {AssignmentList} from './AssignmentList';
 import {EmployeeCard} from './EmployeeCard';
 import {EquipmentLoader} from './EquipmentLoader';
@@ -53,7 +57,6 @@ function EmployeeEquipment({equipment, identification}) {
 
   const employeeSummary = (
     <>
-      {' '}
       <SnapshotAgeBanner />
       <EmployeeCard employee={employee} identification={identification} />
       <KitStatus
@@ -64,7 +67,6 @@ function EmployeeEquipment({equipment, identification}) {
   );
   const heldEquipment = (
     <>
-      {' '}
       <AssignmentList
         equipment={equipment}
         selectedIds={selectedIds}

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import {
+  ActivityArea,
   Banner,
   Button,
   Column,
@@ -10,6 +11,7 @@ import {
   QueryView,
   Row,
   Screen,
+  SignatureImage,
   SuccessMotion,
   SyncBadge,
   Text,
@@ -26,8 +28,6 @@ import {useLocalMovement} from '../../queries/history';
 import {useEmployeeEquipment, usePointStock} from '../../queries/roster';
 import {selectIsOnline} from '../../store/syncSlice';
 import {spacing} from '../../theme';
-import {ActivityArea} from './ActivityArea';
-import {SignatureImage} from './SignatureImage';
 import {useIdleReset} from './useIdleReset';
 
 const SAVED_MARK = {icon: 'check-bold', tone: 'success'};

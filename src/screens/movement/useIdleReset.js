@@ -21,7 +21,7 @@ export function useIdleReset(onTimeout) {
   const handleTimeout = useEffectEvent(() => {
     onTimeout?.();
     navigation.popTo('Tabs', {screen: 'Home'});
-    showToast(t('idleReset'));
+    showToast(t('idleReset'), {icon: 'clock-outline'});
   });
 
   const recordActivity = useCallback(() => {

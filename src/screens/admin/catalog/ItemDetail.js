@@ -8,6 +8,7 @@ import {
   NumberField,
   SectionHeader,
   SelectField,
+  SkeletonForm,
   SwitchField,
   TextField,
   useCloseScreen,
@@ -35,7 +36,10 @@ export function ItemDetail({itemId}) {
 function StoredItemForm({itemId}) {
   const {t} = useTranslation('admin');
   return (
-    <RecordLoader title={t('catalog.edit')} query={useItem(itemId)}>
+    <RecordLoader
+      skeleton={<SkeletonForm />}
+      title={t('catalog.edit')}
+      query={useItem(itemId)}>
       {item => <ItemForm item={item} />}
     </RecordLoader>
   );

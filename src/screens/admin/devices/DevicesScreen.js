@@ -2,10 +2,9 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {
   IconBadge,
+  ListDetailScreen,
   ListRow,
-  ListScreen,
   StatusPill,
-  TwoPane,
   useDetailSelection,
   useSearch,
 } from '../../../components';
@@ -23,8 +22,8 @@ export function DevicesScreen() {
   const selection = useDetailSelection('AdminDevice', 'deviceId');
   const devices = useDevices({q: search.term});
 
-  const list = (
-    <ListScreen
+  return (
+    <ListDetailScreen
       title={t('titles.devices')}
       search={search}
       searchPlaceholder={t('devices.search')}
@@ -37,20 +36,10 @@ export function DevicesScreen() {
         title: t('devices.emptyTitle'),
         message: t('devices.emptyMessage'),
       }}
-      renderRow={device => (
-        <DeviceRow
-          device={device}
-          selected={device.id === selection.selectedId}
-          onPress={() => selection.openDetail(device.id)}
-        />
+      renderRow={(device, rowProps) => (
+        <DeviceRow device={device} {...rowProps} />
       )}
-    />
-  );
-
-  return (
-    <TwoPane
       selection={selection}
-      list={list}
       renderDetail={deviceId => <DeviceDetail deviceId={deviceId} />}
       placeholder={{icon: 'tablet-cellphone', title: t('devices.choose')}}
     />

@@ -4,12 +4,12 @@ import {
   Button,
   DetailGrid,
   QueryView,
-  SkeletonList,
+  SignatureImage,
+  SkeletonText,
   Text,
 } from '../../../components';
 import {useFormat} from '../../../formatting';
 import {useFaceConsent} from '../../../queries/employees';
-import {SignatureImage} from '../../movement/SignatureImage';
 
 export function ConsentSheet({employeeId, visible, onClose}) {
   const {t} = useTranslation('adminEmployees');
@@ -34,9 +34,7 @@ function SignedConsent({employeeId}) {
   const {t} = useTranslation('adminEmployees');
   const format = useFormat();
   return (
-    <QueryView
-      query={useFaceConsent(employeeId)}
-      skeleton={<SkeletonList rowCount={2} />}>
+    <QueryView query={useFaceConsent(employeeId)} skeleton={<SkeletonText />}>
       {consent => (
         <>
           <Text>{consent.consentText}</Text>

@@ -4,10 +4,9 @@ import {
   Avatar,
   ChipGroup,
   IconButton,
+  ListDetailScreen,
   ListRow,
-  ListScreen,
   StatusPill,
-  TwoPane,
   useDetailSelection,
   useSearch,
 } from '../../../components';
@@ -50,54 +49,44 @@ export function EmployeesScreen({navigation}) {
     selection.openDetail(employee.id);
   }
 
-  const list = (
-    <ListScreen
-      title={t('list.title')}
-      search={search}
-      searchPlaceholder={t('list.search')}
-      headerAction={
-        <>
-          <IconButton variant="outlined" {...importAction} />
-          <ExportButton kind="employees" filters={filters} />
-        </>
-      }
-      addAction={addAction}
-      filters={
-        <ChipGroup
-          scroll
-          label={t('list.filter')}
-          options={Object.keys(FILTERS).map(value => ({
-            value,
-            label: t(`list.filters.${value}`),
-          }))}
-          value={filterName}
-          onChange={setFilterName}
-        />
-      }
-      query={employees}
-      isFiltered={filterName !== 'all'}
-      empty={{
-        icon: 'account-hard-hat-outline',
-        title: t('list.emptyTitle'),
-        message: t('list.emptyMessage'),
-        action: addAction,
-        secondaryAction: importAction,
-      }}
-      renderRow={employee => (
-        <EmployeeListRow
-          employee={employee}
-          selected={employee.id === selection.selectedId}
-          onPress={() => selection.openDetail(employee.id)}
-        />
-      )}
-    />
-  );
-
   return (
     <>
-      <TwoPane
+      <ListDetailScreen
+        title={t('list.title')}
+        search={search}
+        searchPlaceholder={t('list.search')}
+        headerAction={
+          <>
+            <IconButton variant="outlined" {...importAction} />
+            <ExportButton kind="employees" filters={filters} />
+          </>
+        }
+        addAction={addAction}
+        filters={
+          <ChipGroup
+            scroll
+            label={t('list.filter')}
+            options={Object.keys(FILTERS).map(value => ({
+              value,
+              label: t(`list.filters.${value}`),
+            }))}
+            value={filterName}
+            onChange={setFilterName}
+          />
+        }
+        query={employees}
+        isFiltered={filterName !== 'all'}
+        empty={{
+          icon: 'account-hard-hat-outline',
+          title: t('list.emptyTitle'),
+          message: t('list.emptyMessage'),
+          action: addAction,
+          secondaryAction: importAction,
+        }}
+        renderRow={(employee, rowProps) => (
+          <EmployeeListRow employee={employee} {...rowProps} />
+        )}
         selection={selection}
-        list={list}
         renderDetail={employeeId => <EmployeeDetail employeeId={employeeId} />}
         placeholder={{
           icon: 'account-hard-hat-outline',

@@ -7,6 +7,7 @@ import {
   IconBadge,
   QueryView,
   Screen,
+  SkeletonText,
   Text,
 } from '../../../components';
 import {getFirstName} from '../../../formatting';
@@ -31,7 +32,7 @@ export function ConsentTextStep({employee, onAgree, onDecline}) {
 
   return (
     <Screen title={t('face.enrol')} leading="close" footer={footer}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<SkeletonText />}>
         {organisation => (
           <>
             {!organisation.faceMatchingEnabled && (

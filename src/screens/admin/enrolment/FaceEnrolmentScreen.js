@@ -1,6 +1,11 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {QueryView, Screen, UnsavedChangesGuard} from '../../../components';
+import {
+  QueryView,
+  Screen,
+  SkeletonText,
+  UnsavedChangesGuard,
+} from '../../../components';
 import {useEmployee} from '../../../queries/employees';
 import {ConsentSignatureStep} from './ConsentSignatureStep';
 import {ConsentTextStep} from './ConsentTextStep';
@@ -21,7 +26,7 @@ export function FaceEnrolmentScreen({route, navigation}) {
   }
   return (
     <Screen title={t('face.enrol')} leading="close">
-      <QueryView query={query} />
+      <QueryView query={query} skeleton={<SkeletonText />} />
     </Screen>
   );
 }

@@ -2,8 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   Banner,
-  ListScreen,
-  TwoPane,
+  ListDetailScreen,
   useDetailSelection,
   useSearch,
 } from '../../../components';
@@ -30,15 +29,16 @@ export function MovementsScreen({navigation, route}) {
   const query = useMovements(queryFilters);
   const reviewCount = useReviewCount().data;
 
-  const list = (
-    <ListScreen
+  return (
+    <ListDetailScreen
       title={t('list.title')}
       headerAction={<ExportButton kind="movements" filters={queryFilters} />}
       search={search}
       searchPlaceholder={t('list.search')}
       filters={<MovementFilters filters={filters} onChange={updateFilters} />}
       header={
-        reviewCount > 0 && (
+        reviewCount > 0 &&
+        query.items.length > 0 && (
           <Banner
             icon="alert-circle-outline"
             message={t('list.reviewCount', {count: reviewCount})}
@@ -55,20 +55,10 @@ export function MovementsScreen({navigation, route}) {
         message: t('list.emptyMessage'),
       }}
       getSectionTitle={movement => format.formatDay(movement.handedOverAt)}
-      renderRow={movement => (
-        <AdminMovementRow
-          movement={movement}
-          selected={movement.id === selection.selectedId}
-          onPress={() => selection.openDetail(movement.id)}
-        />
+      renderRow={(movement, rowProps) => (
+        <AdminMovementRow movement={movement} {...rowProps} />
       )}
-    />
-  );
-
-  return (
-    <TwoPane
       selection={selection}
-      list={list}
       renderDetail={id => <MovementDetail movementId={id} />}
       placeholder={{icon: 'swap-horizontal', title: t('list.choose')}}
     />

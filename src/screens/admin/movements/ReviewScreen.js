@@ -1,10 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {
+  ListDetailScreen,
   ListRow,
-  ListScreen,
   MovementTypeIcon,
   Text,
-  TwoPane,
   useDetailSelection,
   useSearch,
 } from '../../../components';
@@ -19,8 +18,8 @@ export function ReviewScreen() {
   const search = useSearch();
   const query = useReviewMovements({q: search.term});
 
-  const list = (
-    <ListScreen
+  return (
+    <ListDetailScreen
       title={t('review.title')}
       search={search}
       searchPlaceholder={t('list.search')}
@@ -38,20 +37,10 @@ export function ReviewScreen() {
         title: t('review.emptyTitle'),
         message: t('review.emptyMessage'),
       }}
-      renderRow={movement => (
-        <ReviewRow
-          movement={movement}
-          selected={movement.id === selection.selectedId}
-          onPress={() => selection.openDetail(movement.id)}
-        />
+      renderRow={(movement, rowProps) => (
+        <ReviewRow movement={movement} {...rowProps} />
       )}
-    />
-  );
-
-  return (
-    <TwoPane
       selection={selection}
-      list={list}
       renderDetail={id => <MovementDetail movementId={id} />}
       placeholder={{icon: 'clipboard-check-outline', title: t('list.choose')}}
     />

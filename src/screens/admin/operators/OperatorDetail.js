@@ -3,6 +3,7 @@ import {
   Banner,
   ChipField,
   FormScreen,
+  SkeletonForm,
   TextField,
   useCloseScreen,
 } from '../../../components';
@@ -29,7 +30,10 @@ export function OperatorDetail({operatorId}) {
 function StoredOperatorForm({operatorId}) {
   const {t} = useTranslation('admin');
   return (
-    <RecordLoader title={t('operators.edit')} query={useOperator(operatorId)}>
+    <RecordLoader
+      skeleton={<SkeletonForm />}
+      title={t('operators.edit')}
+      query={useOperator(operatorId)}>
       {operator => <OperatorForm operator={operator} />}
     </RecordLoader>
   );

@@ -4,6 +4,7 @@ import {
   FormScreen,
   SectionHeader,
   SelectField,
+  SkeletonForm,
   SwitchField,
   Text,
   TextField,
@@ -29,7 +30,10 @@ export function OrganisationScreen() {
     refetch: () => Promise.all([organisation.refetch(), timeZones.refetch()]),
   };
   return (
-    <RecordLoader title={t('titles.organisation')} query={query}>
+    <RecordLoader
+      skeleton={<SkeletonForm />}
+      title={t('titles.organisation')}
+      query={query}>
       {record => (
         <OrganisationForm
           organisation={record}

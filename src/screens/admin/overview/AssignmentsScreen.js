@@ -29,8 +29,8 @@ export function AssignmentsScreen({route}) {
   const query = useOverviewAssignments(filters);
   const dueAppearance = DUE_APPEARANCES[scope];
 
-  const renderRow = assignment => {
-    const {employeeId, employeeName} = assignment;
+  const renderRow = (assignment, rowProps) => {
+    const {employeeName} = assignment;
     const qty = dueAppearance ? assignment.qty : assignment.issuedQty;
     return (
       <ListRow
@@ -52,8 +52,7 @@ export function AssignmentsScreen({route}) {
           )
         }
         chevron={!dueAppearance}
-        selected={employeeId === pane.selection.selectedId}
-        onPress={() => pane.selection.openDetail(employeeId)}
+        {...rowProps}
       />
     );
   };
@@ -61,7 +60,8 @@ export function AssignmentsScreen({route}) {
   return (
     <FigureListScreen
       title={t(`assignments.${scope}.title`)}
-      pane={pane}
+      {...pane}
+      getDetailId={assignment => assignment.employeeId}
       search={search}
       filters={<PointFilter value={pointId} onChange={setPointId} />}
       exported={{kind: 'assignments', filters}}

@@ -2,7 +2,7 @@ import {Avatar, ListRow, Row} from '../../../components';
 import {useFormat} from '../../../formatting';
 
 /** An employee with a line of pills (`children`), which opens their page. */
-export function EmployeeRow({employee, selection, children}) {
+export function EmployeeRow({employee, children, ...rowProps}) {
   const format = useFormat();
   return (
     <ListRow
@@ -10,8 +10,7 @@ export function EmployeeRow({employee, selection, children}) {
       title={employee.name}
       subtitle={format.formatEmployeeSummary(employee)}
       chevron
-      selected={employee.id === selection.selectedId}
-      onPress={() => selection.openDetail(employee.id)}>
+      {...rowProps}>
       <Row gap="xs" wrap>
         {children}
       </Row>

@@ -20,7 +20,7 @@ export function InactiveEmployeesScreen({route}) {
   return (
     <FigureListScreen
       title={t('inactiveEmployees.title')}
-      pane={pane}
+      {...pane}
       search={search}
       filters={<PointFilter value={pointId} onChange={setPointId} />}
       exported={{
@@ -34,8 +34,8 @@ export function InactiveEmployeesScreen({route}) {
         title: t('inactiveEmployees.emptyTitle'),
         message: t('inactiveEmployees.emptyMessage'),
       }}
-      renderRow={employee => (
-        <EmployeeRow employee={employee} selection={pane.selection}>
+      renderRow={(employee, rowProps) => (
+        <EmployeeRow employee={employee} {...rowProps}>
           {employee.assignments.map(assignment => (
             <StatusPill
               key={assignment.id}

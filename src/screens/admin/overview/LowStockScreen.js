@@ -19,13 +19,11 @@ export function LowStockScreen({route}) {
   return (
     <FigureListScreen
       title={t('lowStock.title')}
-      pane={{
-        selection,
-        renderDetail: stockKey => <StockLevelDetail stockKey={stockKey} />,
-        placeholder: {
-          icon: 'package-variant-closed',
-          title: t('adminStock:levels.choose'),
-        },
+      selection={selection}
+      renderDetail={stockKey => <StockLevelDetail stockKey={stockKey} />}
+      placeholder={{
+        icon: 'package-variant-closed',
+        title: t('adminStock:levels.choose'),
       }}
       search={search}
       searchPlaceholder={t('lowStock.search')}
@@ -41,12 +39,8 @@ export function LowStockScreen({route}) {
         title: t('lowStock.emptyTitle'),
         message: t('lowStock.emptyMessage'),
       }}
-      renderRow={level => (
-        <StockLevelRow
-          level={level}
-          selected={encodeStockKey(level) === selection.selectedId}
-          onPress={() => selection.openDetail(encodeStockKey(level))}
-        />
+      renderRow={(level, rowProps) => (
+        <StockLevelRow level={level} {...rowProps} />
       )}
     />
   );

@@ -6,11 +6,9 @@ import {
   Button,
   Column,
   ErrorBanner,
-  Grid,
   QueryView,
   Row,
   Screen,
-  Skeleton,
 } from '../../../components';
 import {useOverview} from '../../../queries/overview';
 import {useIsLargeText, useIsWide} from '../../../theme';
@@ -20,6 +18,7 @@ import {HeadlineFigures} from './HeadlineFigures';
 import {IdentificationCard} from './IdentificationCard';
 import {InactiveEmployeesCard} from './InactiveEmployeesCard';
 import {IssuedItemsCard} from './IssuedItemsCard';
+import {OverviewSkeleton} from './OverviewSkeleton';
 
 export function OverviewScreen() {
   const {t} = useTranslation('reports');
@@ -86,22 +85,6 @@ function OverviewFigures({overview, pointId}) {
           {!isWide && <IdentificationCard overview={overview} />}
         </Column>
       </Panes>
-    </Column>
-  );
-}
-
-function OverviewSkeleton() {
-  const isWide = useIsWide();
-  return (
-    <Column>
-      <Grid columns={isWide ? 4 : 2}>
-        <Skeleton height={78} />
-        <Skeleton height={78} />
-        <Skeleton height={78} />
-        <Skeleton height={78} />
-      </Grid>
-      <Skeleton height={216} />
-      <Skeleton height={180} />
     </Column>
   );
 }

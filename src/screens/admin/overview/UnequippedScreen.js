@@ -32,7 +32,7 @@ export function UnequippedScreen({route}) {
   return (
     <FigureListScreen
       title={t('unequipped.title')}
-      pane={pane}
+      {...pane}
       search={search}
       filters={
         department && (
@@ -48,8 +48,8 @@ export function UnequippedScreen({route}) {
         title: t('unequipped.emptyTitle'),
         message: t('unequipped.emptyMessage'),
       }}
-      renderRow={employee => (
-        <EmployeeRow employee={employee} selection={pane.selection}>
+      renderRow={(employee, rowProps) => (
+        <EmployeeRow employee={employee} {...rowProps}>
           {employee.gaps.map(renderGap)}
         </EmployeeRow>
       )}

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {useDetailSelection} from '../../../components';
 import {EmployeeDetail} from '../employees/EmployeeDetail';
 
-/** `TwoPane`'s props for a list whose rows open an employee. */
+/** `ListDetailScreen`'s detail props for a list whose rows open an employee. */
 export function useEmployeePane() {
   const {t} = useTranslation('adminEmployees');
   return {

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ChipGroup, ListScreen, TwoPane, useSearch} from '../../../components';
+import {ChipGroup, ListDetailScreen, useSearch} from '../../../components';
 import {NEW_RECORD_ID} from './RecordLoader';
 
 const ACTIVE_BY_FILTER = {all: undefined, active: true, inactive: false};
@@ -8,6 +8,7 @@ const ACTIVE_BY_FILTER = {all: undefined, active: true, inactive: false};
 /**
  * A searchable list of records that can be added and deactivated, beside the selected one on a tablet.
  * `kind` (catalog, points or operators) selects the texts; `useRecords({q, active})` is the paged query.
+ * `header` is shown above the rows, and not above a loading, empty or error state.
  */
 export function RecordListScreen({
   kind,
@@ -33,8 +34,8 @@ export function RecordListScreen({
     onPress: () => selection.openDetail(NEW_RECORD_ID),
   };
 
-  const list = (
-    <ListScreen
+  return (
+    <ListDetailScreen
       title={t(`titles.${kind}`)}
       search={search}
       searchPlaceholder={t(`lists.${kind}.search`)}
@@ -52,7 +53,7 @@ export function RecordListScreen({
           onChange={setFilter}
         />
       }
-      header={header}
+      header={records.items.length > 0 && header}
       query={records}
       isFiltered={filter !== 'all'}
       empty={{
@@ -62,20 +63,8 @@ export function RecordListScreen({
         action: addAction,
         secondaryAction: emptyAction,
       }}
-      renderRow={record => (
-        <Row
-          record={record}
-          selected={record.id === selection.selectedId}
-          onPress={() => selection.openDetail(record.id)}
-        />
-      )}
-    />
-  );
-
-  return (
-    <TwoPane
+      renderRow={(record, rowProps) => <Row record={record} {...rowProps} />}
       selection={selection}
-      list={list}
       renderDetail={renderDetail}
       placeholder={{icon, title: t(`lists.${kind}.choose`)}}
     />

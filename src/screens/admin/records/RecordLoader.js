@@ -4,13 +4,13 @@ import {QueryView, Screen} from '../../../components';
 export const NEW_RECORD_ID = 'new';
 
 /** Renders the screen `children(record)`, and a loading or error screen until `query` has data. */
-export function RecordLoader({title, query, children}) {
+export function RecordLoader({title, query, skeleton, children}) {
   if (query.data) {
     return children(query.data);
   }
   return (
     <Screen title={title}>
-      <QueryView query={query} />
+      <QueryView query={query} skeleton={skeleton} />
     </Screen>
   );
 }

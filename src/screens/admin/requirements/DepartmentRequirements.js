@@ -3,6 +3,7 @@ import {
   FormScreen,
   QueryView,
   Screen,
+  SkeletonList,
   TextField,
   useCloseScreen,
   useToast,
@@ -35,7 +36,7 @@ function SavedRequirements({department}) {
     <RequirementsForm department={department} items={query.data.items} />
   ) : (
     <Screen title={department}>
-      <QueryView query={query} />
+      <QueryView query={query} skeleton={<SkeletonList rowCount={4} />} />
     </Screen>
   );
 }

@@ -1,9 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {
   IconBadge,
+  ListDetailScreen,
   ListRow,
-  ListScreen,
-  TwoPane,
   useDetailSelection,
   useSearch,
 } from '../../../components';
@@ -20,7 +19,7 @@ export function RequirementsScreen() {
     'department',
   );
 
-  const renderRow = ({name, employeeCount, requiredItemCount}) => {
+  const renderRow = ({name, employeeCount, requiredItemCount}, rowProps) => {
     const hasRequirements = requiredItemCount > 0;
     return (
       <ListRow
@@ -38,8 +37,7 @@ export function RequirementsScreen() {
           t('requirements.employeeCount', {count: employeeCount}),
         )}
         chevron
-        selected={name === selection.selectedId}
-        onPress={() => selection.openDetail(name)}
+        {...rowProps}
       />
     );
   };
@@ -51,25 +49,21 @@ export function RequirementsScreen() {
   };
 
   return (
-    <TwoPane
+    <ListDetailScreen
+      title={t('requirements.title')}
+      search={search}
+      searchPlaceholder={t('requirements.search')}
+      addAction={addAction}
+      query={query}
+      getKey={department => department.name}
+      empty={{
+        icon: 'shield-outline',
+        title: t('requirements.emptyTitle'),
+        message: t('requirements.emptyMessage'),
+        action: addAction,
+      }}
+      renderRow={renderRow}
       selection={selection}
-      list={
-        <ListScreen
-          title={t('requirements.title')}
-          search={search}
-          searchPlaceholder={t('requirements.search')}
-          addAction={addAction}
-          query={query}
-          getKey={department => department.name}
-          empty={{
-            icon: 'shield-outline',
-            title: t('requirements.emptyTitle'),
-            message: t('requirements.emptyMessage'),
-            action: addAction,
-          }}
-          renderRow={renderRow}
-        />
-      }
       renderDetail={department => (
         <DepartmentRequirements key={department} department={department} />
       )}

@@ -4,9 +4,8 @@ import {
   Chip,
   ChipGroup,
   IconButton,
-  ListScreen,
+  ListDetailScreen,
   Row,
-  TwoPane,
   useDetailSelection,
   useSearch,
 } from '../../../components';
@@ -45,8 +44,8 @@ export function PointStockScreen({navigation, route}) {
     },
   };
 
-  const list = (
-    <ListScreen
+  return (
+    <ListDetailScreen
       title={point?.name ?? t('levels.title')}
       headerAction={
         <>
@@ -82,20 +81,10 @@ export function PointStockScreen({navigation, route}) {
       query={query}
       getKey={encodeStockKey}
       empty={emptyStates[scope]}
-      renderRow={level => (
-        <StockLevelRow
-          level={level}
-          selected={encodeStockKey(level) === selection.selectedId}
-          onPress={() => selection.openDetail(encodeStockKey(level))}
-        />
+      renderRow={(level, rowProps) => (
+        <StockLevelRow level={level} {...rowProps} />
       )}
-    />
-  );
-
-  return (
-    <TwoPane
       selection={selection}
-      list={list}
       renderDetail={stockKey => <StockLevelDetail stockKey={stockKey} />}
       placeholder={{
         icon: 'package-variant-closed',

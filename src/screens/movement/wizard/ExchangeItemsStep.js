@@ -32,7 +32,6 @@ function AssignmentChoice({equipment, onChangeLines}) {
     <>
       <SectionHeader title={t('items.exchangeHeading')} />
       <Grid columns={isWide ? 2 : 1}>
-        {' '}
         {equipment.assignments.map(assignment => (
           <HeldAssignmentCard
             key={assignment.id}

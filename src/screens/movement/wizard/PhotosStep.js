@@ -34,19 +34,17 @@ export function PhotosStep({wizard}) {
 
   const lineSummary = (
     <>
-      {' '}
       <MovementLinesCard
         lines={describeLines(draft.lines, equipment)}
         isDense={draft.lines.length > MAX_EXPANDED_LINE_COUNT}
       />
-      {isPhotoRequired(draft) && (
+      {isPhotoRequired(draft) && draft.photos.length === 0 && (
         <Banner icon="camera-outline" message={t('photos.required')} />
       )}
     </>
   );
   const photoGrid = (
     <>
-      {' '}
       <SectionHeader
         title={t('steps.photos')}
         trailing={t('photos.count', {

@@ -1,19 +1,76 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
-import {Grid, SectionHeader} from '../../../components';
-import {findAssignment} from '../../../domain/kit';
+import {
+  Card,
+  CategoryIcon,
+  ListRow,
+  SectionHeader,
+  SideBySide,
+  StateView,
+} from '../../../components';
+import {findAssignment, findItem} from '../../../domain/kit';
 import {
   createReturnLine,
   removeLine,
   updateLine,
 } from '../../../domain/movementDraft';
+import {joinParts, useFormat} from '../../../formatting';
 import {setLines} from '../../../store/movementDraftSlice';
 import {useIsWide} from '../../../theme';
 import {HeldAssignmentCard} from '../HeldAssignmentCard';
 import {ClosedLineBanner} from './ClosedLineBanner';
 import {InLineFields} from './InLineFields';
 import {WizardScreen} from './WizardScreen';
+
+function ReturnLineFields({wizard, line}) {
+  const dispatch = useDispatch();
+  const changeLine = changes =>
+    dispatch(setLines(updateLine(wizard.draft.lines, line.id, changes)));
+  return (
+    <InLineFields
+      wizard={wizard}
+      line={line}
+      onChange={changeLine}
+      onChangeQty={qty => changeLine({qty})}
+    />
+  );
+}
+
+/** The lines so far, for the pane beside the assignments. */
+function ChosenLines({wizard, lines}) {
+  const {t} = useTranslation('movement');
+  const format = useFormat();
+  return (
+    <>
+      <SectionHeader
+        title={joinParts(t('items.returningHeading'), lines.length)}
+      />
+      {lines.map(line => {
+        const item = findItem(wizard.equipment, line.itemId);
+        return (
+          <Card key={line.id}>
+            <ListRow
+              leading={<CategoryIcon category={item.category} />}
+              title={item.name}
+              subtitle={format.formatSize(line.size)}
+            />
+            <ReturnLineFields wizard={wizard} line={line} />
+          </Card>
+        );
+      })}
+      {lines.length === 0 && (
+        <Card>
+          <StateView
+            icon="tray-arrow-down"
+            title={t('items.noneChosenTitle')}
+            message={t('items.noneChosenMessage')}
+          />
+        </Card>
+      )}
+    </>
+  );
+}
 
 export function ReturnItemsStep({wizard}) {
   const {t} = useTranslation('movement');
@@ -34,8 +91,6 @@ export function ReturnItemsStep({wizard}) {
 
   function renderAssignment(assignment) {
     const line = lines.find(({assignmentId}) => assignmentId === assignment.id);
-    const changeLine = changes =>
-      dispatch(setLines(updateLine(lines, line.id, changes)));
     const toggleLine = () =>
       dispatch(
         setLines(
@@ -52,20 +107,13 @@ export function ReturnItemsStep({wizard}) {
         assignment={assignment}
         selected={Boolean(line)}
         onPress={toggleLine}>
-        {line && (
-          <InLineFields
-            wizard={wizard}
-            line={line}
-            onChange={changeLine}
-            onChangeQty={qty => changeLine({qty})}
-          />
-        )}
+        {line && !isWide && <ReturnLineFields wizard={wizard} line={line} />}
       </HeldAssignmentCard>
     );
   }
 
-  return (
-    <WizardScreen wizard={wizard}>
+  const heldEquipment = (
+    <>
       <SectionHeader title={t('items.returnHeading')} />
       {closedLines.map(line => (
         <ClosedLineBanner
@@ -75,7 +123,17 @@ export function ReturnItemsStep({wizard}) {
           onRemove={() => dispatch(setLines(removeLine(lines, line.id)))}
         />
       ))}
-      <Grid columns={isWide ? 2 : 1}>{assignments.map(renderAssignment)}</Grid>
+      {assignments.map(renderAssignment)}
+    </>
+  );
+  const openLines = lines.filter(line => !closedLines.includes(line));
+
+  return (
+    <WizardScreen wizard={wizard}>
+      <SideBySide
+        start={heldEquipment}
+        end={isWide && <ChosenLines wizard={wizard} lines={openLines} />}
+      />
     </WizardScreen>
   );
 }

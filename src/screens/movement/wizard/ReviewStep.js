@@ -2,7 +2,14 @@ import {useNavigation} from '@react-navigation/native';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
-import {Banner, Card, Grid, SideBySide, Text} from '../../../components';
+import {
+  Banner,
+  Card,
+  Grid,
+  SideBySide,
+  SignatureImage,
+  Text,
+} from '../../../components';
 import {MovementLinesCard} from '../../../components/cards/MovementLinesCard';
 import {usePlatform} from '../../../context/ServicesContext';
 import {buildMovementInput, describeLines} from '../../../domain/movementDraft';
@@ -11,7 +18,6 @@ import {getErrorMessage} from '../../../formatting';
 import {useConfirmMovement} from '../../../queries/movementRecording';
 import {closeDraft} from '../../../store/movementDraftSlice';
 import {EmployeeCard} from '../EmployeeCard';
-import {SignatureImage} from '../SignatureImage';
 import {PhotoTile} from './PhotoTiles';
 import {WizardScreen} from './WizardScreen';
 
@@ -81,7 +87,6 @@ export function ReviewStep({wizard}) {
       <SideBySide
         start={
           <>
-            {' '}
             <EmployeeCard
               employee={equipment.employee}
               identification={draft.identification}

@@ -27,7 +27,7 @@ export function TodayCounts() {
     return null;
   }
   return (
-    <Grid columns={3} gap="sm">
+    <Grid columns={3} gap="sm" fillsLastRow>
       {Object.entries(MOVEMENT_TYPE_BADGES).map(([type, badge]) => (
         <StatCard
           key={type}

@@ -1,11 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import {Column, Grid, Screen, Text} from '../../../components';
+import {Column, Grid, Screen, SignOutButton, Text} from '../../../components';
 import {usePlatform} from '../../../context/ServicesContext';
 import {useIsWide} from '../../../theme';
 import {AccountSection} from './AccountSection';
 import {DeviceSection} from './DeviceSection';
 import {DisplaySection} from './DisplaySection';
-import {SignOutButton} from '../../auth/SignOutButton';
 
 export function SettingsScreen() {
   const {t} = useTranslation('settings');

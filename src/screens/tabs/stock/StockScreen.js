@@ -1,6 +1,11 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ChipGroup, ListScreen, useSearch} from '../../../components';
+import {
+  ChipGroup,
+  ListScreen,
+  SnapshotAgeBanner,
+  useSearch,
+} from '../../../components';
 import {
   filterStockSummaries,
   summarizeStock,
@@ -8,7 +13,6 @@ import {
 import {usePointStock} from '../../../queries/roster';
 import {useSyncOnRefetch} from '../../../queries/useSyncOnRefetch';
 import {useIsWide} from '../../../theme';
-import {SnapshotAgeBanner} from '../../identification/SnapshotAgeBanner';
 import {StockItemCard} from './StockItemCard';
 
 export function StockScreen() {

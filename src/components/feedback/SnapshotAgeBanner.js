@@ -1,8 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {Banner} from '../../components';
+
 import {useFormat} from '../../formatting';
 import {selectSyncStatus} from '../../store/syncSlice';
+import {Banner} from './Banner';
 
 /** Says how old the local data is while the device is offline. */
 export function SnapshotAgeBanner() {

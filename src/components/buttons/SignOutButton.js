@@ -1,9 +1,12 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {Button, ConfirmSheet, ErrorBanner} from '../../components';
+
 import {useSignOut} from '../../queries/session';
 import {selectSyncStatus} from '../../store/syncSlice';
+import {ErrorBanner} from '../feedback/Banner';
+import {ConfirmSheet} from '../sheets/ConfirmSheet';
+import {Button} from './Button';
 
 /** Signs out at once, or after a warning while movements are queued. */
 export function SignOutButton(buttonProps) {
