@@ -14,6 +14,8 @@ const DEFAULT_CONTROLS = {
   scannedCode: null,
   // A save copies the whole SQLite file, which a benchmark must not count as the app's time.
   isDatabaseSaved: true,
+  // While true, SQLite rejects every write.
+  isStorageFull: false,
 };
 
 export function getControls() {

@@ -25,6 +25,9 @@ export const sqlite = {
 
     return {
       async execute(sql, params) {
+        if (getControls().isStorageFull && /^\s*(INSERT|UPDATE)/i.test(sql)) {
+          throw new Error('database or disk is full');
+        }
         const result = executeSql(database, sql, params);
         if (/^\s*PRAGMA\s+(secure_delete|foreign_keys)/i.test(sql)) {
           pragmas.add(sql);

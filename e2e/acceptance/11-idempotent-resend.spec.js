@@ -9,7 +9,7 @@ import {
   listLedgerEntries,
   listMovements,
 } from '../support/handover';
-import {failRequests} from '../support/screenshots';
+import {failRequests} from '../support/requests';
 import {getStockQty} from '../support/siteData';
 
 /** Lets the first POST /movements commit and then drops its reply. Returns the statuses. */

@@ -1,18 +1,47 @@
 import {openBoundApp, openTab, pressButton} from '../support/app';
-import {expect, test} from '../support/fixtures';
-import {captureState} from '../support/screenshots';
+import {test} from '../support/fixtures';
+import {captureRequestStates} from '../support/requestStates';
 
-const SERVER_ERROR = {
-  code: 'internal_error',
-  message: 'Test failure.',
-  details: {},
+const POINT_STOCK = [/^Points,/, /North Gate Store/, /^Stock/];
+
+// Each entry has a screen's request, and the buttons that lead to it from the Admin menu.
+const LISTS = {
+  'admin/catalog': [/^\/catalog$/, [/^Catalog,/]],
+  'admin/points': [/^\/points$/, [/^Points,/]],
+  'admin/devices': [/^\/devices$/, [/^Devices,/]],
+  'admin/audit-log': [/^\/audit-entries$/, [/^Audit log,/]],
+  'admin-movements/list': [/^\/movements$/, [/^Movements,/]],
+  'admin-movements/review': [/^\/movements\/review$/, [/^Needs review,/]],
+  'admin-stock/levels': [/^\/stock$/, POINT_STOCK],
+  'admin-stock/ledger': [/^\/stock\/entries$/, [...POINT_STOCK, 'Ledger']],
+  'people/employees': [/^\/employees$/, [/^Employees,/]],
+  'people/data-requests': [/^\/deletion-requests$/, [/^Data requests,/]],
+  'reports/departments': [/^\/departments$/, [/^Required equipment,/]],
+  'reports/unequipped': [
+    /^\/overview\/unequipped-employees$/,
+    [/^Overview,/, /^Fully equipped:/],
+  ],
+  'reports/overdue': [/^\/overview\/assignments$/, [/^Overview,/, /^Overdue:/]],
+  'reports/due-soon': [
+    /^\/overview\/assignments$/,
+    [/^Overview,/, /^Due in 14 days:/],
+  ],
+  'reports/issued': [
+    /^\/overview\/assignments$/,
+    [/^Overview,/, /^Items issued/],
+  ],
+  'reports/low-stock': [/^\/stock$/, [/^Overview,/, /^Low stock:/]],
+  'reports/inactive': [
+    /^\/overview\/inactive-employees$/,
+    [/^Overview,/, /^Outstanding returns/],
+  ],
 };
 
-/** Each screen's request, and the buttons that lead to it from the Admin menu. */
-const SCREENS = {
+const SCREENS_WITHOUT_EMPTY_STATE = {
   'admin/item': [/^\/catalog\/.+/, [/^Catalog,/, /Cut gloves/]],
   'admin/point': [/^\/points\/.+/, [/^Points,/, /North Gate Store/]],
   'admin/device': [/^\/devices\/.+/, [/^Devices,/, /Pixel 9/]],
+  'admin/operators': [/^\/operators$/, [/^Operators,/]],
   'admin/operator': [/^\/operators\/.+/, [/^Operators,/, /Dana Reyes/]],
   'admin/organisation': [/^\/organisation$/, [/^Organisation,/]],
   'admin-movements/detail': [
@@ -23,66 +52,46 @@ const SCREENS = {
     /^\/stock\/level$/,
     [/^Points,/, /running low/, /Cut gloves/],
   ],
-  'admin-stock/ledger': [
-    /^\/stock\/entries$/,
-    [/^Points,/, /North Gate Store/, /^Stock/, 'Ledger'],
-  ],
   'people/employee': [/^\/employees\/.+/, [/^Employees,/, /Ana Costa/]],
-  'people/data-requests': [/^\/deletion-requests$/, [/^Data requests,/]],
+  'people/employee-consent': [
+    /^\/employees\/.+\/consent$/,
+    [/^Employees,/, /Marta Silva/, /Face enrolled/],
+  ],
+  'people/enrolment-consent': [
+    /^\/organisation$/,
+    [/^Employees,/, /Ana Costa/, 'Enrol face'],
+  ],
+  'reports/overview': [/^\/overview$/, [/^Overview,/]],
   'reports/requirements': [
     /^\/requirements$/,
     [/^Required equipment,/, /^Welding/],
   ],
-  'reports/unequipped': [
-    /^\/overview\/unequipped-employees$/,
-    [/^Overview,/, /^Fully equipped:/],
-  ],
-  'reports/overdue': [/^\/overview\/assignments$/, [/^Overview,/, /^Overdue:/]],
 };
 
-/** Holds the matching requests. Returns the function that sets how they, and later ones, are answered. */
-async function deferRequests(page, pathnamePattern) {
-  const heldRoutes = [];
-  let handleRoute = route => heldRoutes.push(route);
-  await page.route(
-    url => pathnamePattern.test(url.pathname),
-    route => handleRoute(route),
-  );
-  return handler => {
-    handleRoute = handler;
-    return Promise.all(heldRoutes.splice(0).map(handler));
-  };
+async function captureStatesOfEach(page, screens, options) {
+  for (const [name, [pathnamePattern, buttonNames]] of Object.entries(
+    screens,
+  )) {
+    async function openScreen() {
+      await openTab(page, 'Admin');
+      for (const buttonName of buttonNames) {
+        await pressButton(page, buttonName);
+      }
+    }
+    await captureRequestStates(page, name, {
+      pathnamePattern,
+      openScreen,
+      ...options,
+    });
+  }
 }
 
 test.use({site: 'demo'});
 
-test('loading, error and offline states of the detail screens and smaller lists', async ({
-  page,
-  admin,
-}) => {
-  await openBoundApp(page, admin);
-  await openTab(page, 'Admin');
+test.beforeEach(({page, admin}) => openBoundApp(page, admin));
 
-  for (const [name, [pathnamePattern, buttonNames]] of Object.entries(
-    SCREENS,
-  )) {
-    const setHandler = await deferRequests(page, pathnamePattern);
-    for (const buttonName of buttonNames) {
-      await pressButton(page, buttonName);
-    }
-    await captureState(page, `${name}-loading`);
+test('loading, error, offline and empty states of the lists', ({page}) =>
+  captureStatesOfEach(page, LISTS, {hasEmptyState: true}));
 
-    await setHandler(route => route.fulfill({status: 500, json: SERVER_ERROR}));
-    await expect(page.getByText('That didn’t load')).toBeVisible();
-    await captureState(page, `${name}-error`);
-
-    await setHandler(route => route.abort());
-    await pressButton(page, 'Try again');
-    await expect(page.getByText('This needs the server')).toBeVisible();
-    await captureState(page, `${name}-offline`);
-
-    await page.unrouteAll();
-    await page.reload();
-    await openTab(page, 'Admin');
-  }
-});
+test('loading, error and offline states of the other screens', ({page}) =>
+  captureStatesOfEach(page, SCREENS_WITHOUT_EMPTY_STATE));

@@ -1,12 +1,8 @@
 import {openBoundApp, openTab, pressButton} from '../support/app';
 import {expect, logins, test} from '../support/fixtures';
 import {identifyByBadge, issueItem} from '../support/handover';
-import {
-  answerRequests,
-  captureScreen,
-  captureState,
-  failRequests,
-} from '../support/screenshots';
+import {answerRequests, failRequests} from '../support/requests';
+import {captureScreen, captureState} from '../support/screenshots';
 
 const VALIDATION_ERROR = {
   code: 'validation_failed',

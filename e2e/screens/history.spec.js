@@ -1,27 +1,13 @@
-import {
-  expectHome,
-  openBoundApp,
-  openTab,
-  pressButton,
-  setControls,
-} from '../support/app';
+import {openBoundApp, openTab, pressButton, setControls} from '../support/app';
 import {expect, logins, test} from '../support/fixtures';
-import {chooseOption, identifyByBadge, issueItem} from '../support/handover';
-import {captureScreen, captureState} from '../support/screenshots';
-
-const TABLET = {width: 1180, height: 820};
-const PHONE = {width: 390, height: 844};
+import {chooseOption, issueOffline} from '../support/handover';
+import {
+  captureScreen,
+  captureState,
+  captureTwoPanes,
+} from '../support/screenshots';
 
 test.use({site: 'demo'});
-
-/** Issues `line` offline, and returns the movement's id. */
-async function issueOffline(page, employee, line) {
-  await identifyByBadge(page, employee.badgeNo, {isOffline: true});
-  const movementId = await issueItem(page, line);
-  await pressButton(page, 'Next');
-  await expectHome(page);
-  return movementId;
-}
 
 async function writeOffAllStock(admin, pointId, itemName, size) {
   const {items} = await admin.get(`/stock?pointId=${pointId}&limit=100`);
@@ -53,10 +39,19 @@ test('History and the detail of a movement', async ({page, admin}) => {
   await openTab(page, 'Home');
 
   await setControls(page, {isOnline: false});
-  await issueOffline(page, employees[0], {name: 'Hi-vis vest', size: 'L'});
-  await issueOffline(page, employees[3], {name: 'Ear defenders'});
-  await issueOffline(page, employees[1], {name: 'Safety helmet', size: 'M'});
-  await issueOffline(page, employees[2], {name: 'Safety boots', size: '42'});
+  await issueOffline(page, employees[0].badgeNo, {
+    name: 'Hi-vis vest',
+    size: 'L',
+  });
+  await issueOffline(page, employees[3].badgeNo, {name: 'Ear defenders'});
+  await issueOffline(page, employees[1].badgeNo, {
+    name: 'Safety helmet',
+    size: 'M',
+  });
+  await issueOffline(page, employees[2].badgeNo, {
+    name: 'Safety boots',
+    size: '42',
+  });
   await writeOffAllStock(admin, device.pointId, 'Safety boots', '42');
   await setControls(page, {isOnline: true});
   await openTab(page, 'History');
@@ -76,7 +71,10 @@ test('History and the detail of a movement', async ({page, admin}) => {
 
   await setControls(page, {isOnline: false});
   await openTab(page, 'Home');
-  await issueOffline(page, employees[4], {name: 'FFP2 respirator', qty: 2});
+  await issueOffline(page, employees[4].badgeNo, {
+    name: 'FFP2 respirator',
+    qty: 2,
+  });
   await openTab(page, 'History');
   await captureScreen(page, 'history/list');
   await openTab(page, 'Home');
@@ -93,9 +91,6 @@ test('History and the detail of a movement', async ({page, admin}) => {
   await captureState(page, 'history/list-failed');
   await pressButton(page, /Show all/);
 
-  await page.setViewportSize(TABLET);
-  await pressButton(page, /Queued$/);
-  await captureState(page, 'history/two-panes.tablet');
-  await page.setViewportSize(PHONE);
+  await captureTwoPanes(page, 'history/list', /Queued$/);
   await captureState(page, 'history/detail-queued');
 });

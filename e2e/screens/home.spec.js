@@ -1,5 +1,4 @@
 import {
-  expectHome,
   openApp,
   openBoundApp,
   openTab,
@@ -8,25 +7,14 @@ import {
   signIn,
 } from '../support/app';
 import {expect, logins, test} from '../support/fixtures';
-import {identifyByBadge, issueItem} from '../support/handover';
-import {
-  answerRequests,
-  captureScreen,
-  captureState,
-  failRequests,
-} from '../support/screenshots';
+import {issueOffline} from '../support/handover';
+import {answerRequests, failRequests} from '../support/requests';
+import {captureScreen, captureState} from '../support/screenshots';
 
 const LONG_NAME =
   'Almoxarifado Central de Equipamentos da Portaria Norte Nova 2';
 
 test.use({site: 'demo'});
-
-async function issueOffline(page, badgeNo, line) {
-  await identifyByBadge(page, badgeNo, {isOffline: true});
-  await issueItem(page, line);
-  await pressButton(page, 'Next');
-  await expectHome(page);
-}
 
 test('Home', async ({page, admin}) => {
   const device = await openBoundApp(page, admin, {

@@ -7,12 +7,8 @@ import {
   issueItem,
 } from '../support/handover';
 import {addPasskey, attachVirtualAuthenticator} from '../support/passkeys';
-import {
-  captureScreen,
-  captureState,
-  failRequests,
-  holdRequests,
-} from '../support/screenshots';
+import {captureRequestStates} from '../support/requestStates';
+import {captureScreen, captureState} from '../support/screenshots';
 
 test.beforeEach(async ({page, admin}) => {
   await createCounter(admin);
@@ -62,22 +58,11 @@ test('Passkeys', async ({page}) => {
   await captureState(page, 'settings/passkeys-remove');
 });
 
-const PASSKEY_LIST_STATES = {
-  loading: page => holdRequests(page, '/passkeys'),
-  error: page => failRequests(page, '/passkeys'),
-  offline: page => setControls(page, {isOnline: false}),
-};
-
-for (const [state, arrangeState] of Object.entries(PASSKEY_LIST_STATES)) {
-  test(`Passkeys: ${state}`, async ({page}) => {
-    await arrangeState(page);
-    await openTab(page, 'Settings');
-    await pressButton(page, /^Passkeys/);
-    await expect(
-      state === 'loading'
-        ? page.getByLabel('Loading')
-        : page.getByRole('button', {name: 'Try again'}),
-    ).toBeVisible();
-    await captureState(page, `settings/passkeys-${state}`);
-  });
-}
+test('Passkeys that do not load', ({page}) =>
+  captureRequestStates(page, 'settings/passkeys', {
+    pathnamePattern: /^\/passkeys$/,
+    async openScreen() {
+      await openTab(page, 'Settings');
+      await pressButton(page, /^Passkeys/);
+    },
+  }));

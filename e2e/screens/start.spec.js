@@ -5,21 +5,16 @@ import {
   requestBinding,
   setControls,
   signIn,
+  waitForText,
 } from '../support/app';
-import {expect, logins, test} from '../support/fixtures';
-import {
-  answerRequests,
-  captureScreen,
-  captureState,
-  failRequests,
-  holdRequests,
-} from '../support/screenshots';
+import {logins, test} from '../support/fixtures';
+import {failRequests, holdRequests} from '../support/requests';
+import {captureRequestStates} from '../support/requestStates';
+import {captureScreen, captureState} from '../support/screenshots';
 
 const POINT_NAME = 'North Gate Store';
 
 test.use({site: 'demo'});
-
-const expectText = (page, text) => expect(page.getByText(text)).toBeVisible();
 
 test('sign-in', async ({page}) => {
   await openApp(page);
@@ -36,7 +31,7 @@ test('sign-in', async ({page}) => {
 
   await setControls(page, {isOnline: false});
   await pressButton(page, 'Send code');
-  await expectText(page, 'No connection: sign-in needs network');
+  await waitForText(page, 'No connection: sign-in needs network');
   await captureState(page, 'auth/sign-in-offline');
   await setControls(page, {isOnline: true});
 
@@ -44,7 +39,7 @@ test('sign-in', async ({page}) => {
   await page.getByLabel('Six-digit code').fill('481');
   await captureScreen(page, 'auth/code', {hasForm: true});
   await page.getByLabel('Six-digit code').fill('481902');
-  await expectText(page, 'Wrong code');
+  await waitForText(page, 'Wrong code');
   await captureState(page, 'auth/code-wrong');
 });
 
@@ -55,38 +50,20 @@ test('a disabled account', async ({page, admin}) => {
   await admin.patch(`/operators/${operator.id}`, {active: false});
   await openApp(page);
   await signIn(page, email);
-  await expectText(page, 'Account disabled');
+  await waitForText(page, 'Account disabled');
   await captureState(page, 'auth/account-disabled');
 });
 
 test('choosing a point', async ({page}) => {
   await openApp(page);
-  const releaseRequests = await holdRequests(page, '/points');
-  await signIn(page, logins.admin.email);
-  await expectText(page, 'Choose this device’s point');
-  await captureState(page, 'binding/points-loading');
-  await releaseRequests();
-
-  const stopFailing = await failRequests(page, '/points');
-  await page.reload();
-  await expectText(page, 'That didn’t load');
-  await captureState(page, 'binding/points-error');
-  await stopFailing();
-
-  const stopAnswering = await answerRequests(page, '/points', {
-    items: [],
-    nextCursor: null,
+  await captureRequestStates(page, 'binding/points', {
+    pathnamePattern: /^\/points$/,
+    hasEmptyState: true,
+    async openScreen() {
+      await signIn(page, logins.admin.email);
+      await waitForText(page, 'Choose this device’s point');
+    },
   });
-  await page.reload();
-  await expectText(page, 'No points yet');
-  await captureState(page, 'binding/points-empty');
-  await stopAnswering();
-
-  await setControls(page, {isOnline: false});
-  await page.reload();
-  await expectText(page, 'This needs the server');
-  await captureState(page, 'binding/points-offline');
-  await setControls(page, {isOnline: true});
 
   await page.getByRole('radio', {name: POINT_NAME}).click();
   await captureScreen(page, 'binding/points', {hasForm: true});
@@ -102,7 +79,7 @@ test('choosing a point', async ({page}) => {
   await pressButton(page, 'Choose from the list');
 
   await requestBinding(page, POINT_NAME);
-  await expectText(page, 'Waiting for approval');
+  await waitForText(page, 'Waiting for approval');
   await captureState(page, 'binding/waiting-administrator');
 });
 
@@ -110,36 +87,36 @@ test('device statuses', async ({page, admin}) => {
   await openApp(page);
   await signIn(page, logins.operator.email);
   const device = await requestBinding(page, POINT_NAME);
-  await expectText(page, 'Waiting for approval');
+  await waitForText(page, 'Waiting for approval');
   await captureScreen(page, 'binding/waiting');
 
   await admin.post(`/devices/${device.id}/reject`, {
     reason: 'This tablet belongs to the Maintenance Workshop.',
   });
-  await expectText(page, 'Request rejected');
+  await waitForText(page, 'Request rejected');
   await captureScreen(page, 'binding/rejected');
 
   await pressButton(page, 'Make a new request');
   await requestBinding(page, POINT_NAME);
   const releaseRequests = await holdRequests(page, '/snapshot');
   await admin.post(`/devices/${device.id}/approve`);
-  await expectText(page, 'Getting this device ready');
+  await waitForText(page, 'Getting this device ready');
   await captureState(page, 'binding/preparing');
   await releaseRequests();
 
   const stopFailing = await failRequests(page, '/snapshot');
   await page.reload();
-  await expectText(page, 'This device isn’t ready yet');
+  await waitForText(page, 'This device isn’t ready yet');
   await captureState(page, 'binding/preparing-error');
   await stopFailing();
   await page.reload();
   await expectHome(page);
 
   await admin.patch(`/points/${device.pointId}`, {active: false});
-  await expectText(page, 'This point is closed');
+  await waitForText(page, 'This point is closed');
   await captureState(page, 'binding/point-closed');
 
   await admin.post(`/devices/${device.id}/revoke`);
-  await expectText(page, 'This device was removed from its point');
+  await waitForText(page, 'This device was removed from its point');
   await captureState(page, 'binding/revoked');
 });

@@ -21,6 +21,12 @@ export async function openTab(page, name) {
   await page.getByRole('tab', {name}).click();
 }
 
+export async function waitForText(page, text) {
+  await expect(
+    page.getByText(text).filter({visible: true}).first(),
+  ).toBeVisible();
+}
+
 export async function signIn(page, email) {
   await page.getByLabel('Work email').fill(email);
   await pressButton(page, 'Send code');
@@ -54,6 +60,17 @@ export async function openBoundApp(
   await admin.post(`/devices/${device.id}/approve`);
   await expectHome(page);
   return device;
+}
+
+/** Takes a new install to the Admin menu. */
+export async function openAdminMenu(page, admin) {
+  await openBoundApp(page, admin);
+  await openTab(page, 'Admin');
+}
+
+/** Opens the Admin menu's entry named `title`. */
+export async function openMenuEntry(page, title) {
+  await pressButton(page, new RegExp(`^${title},`));
 }
 
 export async function drawSignature(page) {

@@ -1,5 +1,5 @@
 import {expect} from '@playwright/test';
-import {drawSignature, pressButton} from './app';
+import {drawSignature, expectHome, pressButton} from './app';
 import {
   createDeviceClient,
   createEmployee,
@@ -122,6 +122,14 @@ export async function issueItem(page, line) {
   await pressButton(page, 'Issue');
   await addItem(page, line);
   return completeWizard(page);
+}
+
+/** From Home back to Home, on a device that is offline. */
+export async function issueOffline(page, badgeNo, line) {
+  await identifyByBadge(page, badgeNo, {isOffline: true});
+  await issueItem(page, line);
+  await pressButton(page, 'Next');
+  await expectHome(page);
 }
 
 /** `label` is the receipt's sync badge: Queued, Sent or Failed. */

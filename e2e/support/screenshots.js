@@ -8,16 +8,19 @@ export const SCREENSHOT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
 
 const PHONE = {width: 390, height: 844};
 const SMALL_PHONE = {width: 360, height: 640};
-const TABLET = {width: 1180, height: 820};
+export const TABLET = {width: 1180, height: 820};
 // What an open keyboard leaves of the phone's screen.
 const PHONE_ABOVE_KEYBOARD = {width: 390, height: 500};
 const MIN_TARGET_SIZE = 48;
 const LAYOUT_DELAY_MS = 400;
 
-async function saveScreenshot(page, name) {
-  await page.evaluate(() => document.fonts.ready);
-  await page.waitForTimeout(LAYOUT_DELAY_MS);
-  await page.screenshot({path: path.join(SCREENSHOT_DIRECTORY, `${name}.png`)});
+function waitForLayout(page) {
+  return page.waitForTimeout(LAYOUT_DELAY_MS);
+}
+
+async function waitUntilLoaded(page) {
+  await waitForLayout(page);
+  await expect(page.getByRole('progressbar', {name: 'Loading'})).toHaveCount(0);
 }
 
 async function findAxeViolations(page) {
@@ -50,11 +53,25 @@ function findSmallTargets(page) {
   );
 }
 
-/** Saves `screenshots/<name>.png` at phone size and checks accessibility. */
-export async function captureState(page, name) {
-  await saveScreenshot(page, name);
+/** Saves `screenshots/<name>.png`, and checks the screen with axe and for small targets. */
+async function saveScreenshot(page, name) {
+  await page.evaluate(() => document.fonts.ready);
+  await page.screenshot({path: path.join(SCREENSHOT_DIRECTORY, `${name}.png`)});
   expect.soft(await findAxeViolations(page), `axe on ${name}`).toEqual([]);
   expect.soft(await findSmallTargets(page), `targets on ${name}`).toEqual([]);
+}
+
+/** Captures the screen at its current size, once the toast of an earlier step has gone. */
+export async function captureState(page, name) {
+  await waitForLayout(page);
+  await expect(page.locator('[role=status]')).toHaveCount(0);
+  await saveScreenshot(page, name);
+}
+
+export async function captureToast(page, name) {
+  await expect(page.getByRole('status')).toBeVisible();
+  await waitForLayout(page);
+  await saveScreenshot(page, name);
 }
 
 /**
@@ -67,10 +84,10 @@ export async function captureScreen(page, name, {hasForm = false} = {}) {
   await page.emulateMedia({colorScheme: 'dark'});
   await captureState(page, `${name}.dark`);
   await page.emulateMedia({colorScheme: 'light'});
-  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  await waitForLayout(page);
 
   await setFontScale(page, 2);
-  await saveScreenshot(page, `${name}.large-text`);
+  await captureState(page, `${name}.large-text`);
   await setFontScale(page, 1);
 
   const viewports = {
@@ -80,31 +97,26 @@ export async function captureScreen(page, name, {hasForm = false} = {}) {
   };
   for (const [suffix, viewport] of Object.entries(viewports)) {
     await page.setViewportSize(viewport);
+    await waitUntilLoaded(page);
     await saveScreenshot(page, `${name}.${suffix}`);
   }
   await page.setViewportSize(PHONE);
-  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  await waitForLayout(page);
 }
 
-/** Leaves requests to `pathname` unanswered. Returns the function that undoes it. */
-export function holdRequests(page, pathname) {
-  return interceptRequests(page, pathname, () => {});
+/** Captures the screen on a phone that is on its side. */
+export async function captureLandscape(page, name) {
+  const {width, height} = page.viewportSize();
+  await page.setViewportSize({width: height, height: width});
+  await captureState(page, `${name}.landscape`);
+  await page.setViewportSize({width, height});
 }
 
-/** Answers requests to `pathname` with `json`. Returns the function that undoes it. */
-export function answerRequests(page, pathname, json, status = 200) {
-  return interceptRequests(page, pathname, route =>
-    route.fulfill({status, json}),
-  );
-}
-
-export function failRequests(page, pathname) {
-  const error = {code: 'internal_error', message: 'Test failure.', details: {}};
-  return answerRequests(page, pathname, error, 500);
-}
-
-async function interceptRequests(page, pathname, handler) {
-  const matchUrl = url => url.pathname === pathname;
-  await page.route(matchUrl, handler);
-  return () => page.unroute(matchUrl, handler);
+/** Captures a list beside the detail of its row `rowName`, which then stays open on the phone. */
+export async function captureTwoPanes(page, name, rowName) {
+  await page.setViewportSize(TABLET);
+  await page.getByRole('button', {name: rowName}).first().click();
+  await waitUntilLoaded(page);
+  await captureState(page, `${name}-detail.tablet`);
+  await page.setViewportSize(PHONE);
 }
