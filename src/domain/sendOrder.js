@@ -1,4 +1,4 @@
-import {isRestockingLine} from './stock';
+import {encodeStockKey, isRestockingLine} from './stock';
 
 // One 500 may be a passing fault. Three for the same movement point at its content.
 const STALL_ERROR_COUNT = 3;
@@ -9,7 +9,7 @@ export function isStalled({internalErrorCount}) {
 }
 
 function getStockKeys({pointId}, lines) {
-  return lines.map(({itemId, size}) => JSON.stringify([pointId, itemId, size]));
+  return lines.map(({itemId, size}) => encodeStockKey({pointId, itemId, size}));
 }
 
 /**

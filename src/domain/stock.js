@@ -14,3 +14,13 @@ export function isLowStock({qty, minimumQty}) {
 export function isRestockingLine({condition, reason}) {
   return condition === 'good' || reason === 'size';
 }
+
+/** A stock row has no id of its own; lists and routes identify it by this string. */
+export function encodeStockKey({pointId, itemId, size}) {
+  return JSON.stringify([pointId, itemId, size]);
+}
+
+export function decodeStockKey(stockKey) {
+  const [pointId, itemId, size] = JSON.parse(stockKey);
+  return {pointId, itemId, size};
+}

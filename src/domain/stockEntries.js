@@ -43,13 +43,3 @@ export function getQtyAfterEntry(entryType, availableQty, qty) {
     ? availableQty + qty
     : availableQty - qty;
 }
-
-/** A stock row has no id of its own; lists and routes identify it by this string. */
-export function encodeStockKey({pointId, itemId, size}) {
-  return JSON.stringify([pointId, itemId, size]);
-}
-
-export function decodeStockKey(stockKey) {
-  const [pointId, itemId, size] = JSON.parse(stockKey);
-  return {pointId, itemId, size};
-}

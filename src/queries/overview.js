@@ -1,7 +1,5 @@
 import {keepPreviousData} from '@tanstack/react-query';
-import {usePagedList, useServerQuery} from './serverQueries';
-
-const MAX_PAGE_SIZE = 500;
+import {MAX_PAGE_SIZE, usePagedList, useServerQuery} from './serverQueries';
 
 export function useOverview({pointId = null} = {}) {
   return useServerQuery({
@@ -40,13 +38,5 @@ export function useLowStock({pointId, q}) {
     queryKey: ['overview', 'lowStock'],
     path: '/stock',
     query: {pointId, q, onlyLow: true, limit: MAX_PAGE_SIZE},
-  });
-}
-
-export function useAllPoints() {
-  return usePagedList({
-    queryKey: ['points', 'all'],
-    path: '/points',
-    query: {limit: MAX_PAGE_SIZE},
   });
 }

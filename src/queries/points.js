@@ -1,7 +1,7 @@
 import {useMutation} from '@tanstack/react-query';
 import {usePlatform} from '../context/ServicesContext';
 import {useRecord, useSaveRecord} from './records';
-import {usePagedList} from './serverQueries';
+import {MAX_PAGE_SIZE, usePagedList} from './serverQueries';
 import {shareTemporaryFile} from './sharing';
 
 export function usePoints({q, active} = {}) {
@@ -9,6 +9,14 @@ export function usePoints({q, active} = {}) {
     queryKey: ['points', 'list'],
     path: '/points',
     query: {q, active},
+  });
+}
+
+export function useAllPoints() {
+  return usePagedList({
+    queryKey: ['points', 'all'],
+    path: '/points',
+    query: {limit: MAX_PAGE_SIZE},
   });
 }
 

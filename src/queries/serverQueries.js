@@ -8,6 +8,7 @@ import {useMemo} from 'react';
 import {useServices} from '../context/ServicesContext';
 
 const PAGE_SIZE = 50;
+export const MAX_PAGE_SIZE = 500;
 
 /** `useQuery` for the API: `request(api)` returns the data. */
 export function useServerQuery({request, ...options}) {

@@ -1,12 +1,8 @@
 import {screen, waitFor} from '@testing-library/react-native';
-import {encodeStockKey} from '../../../src/domain/stockEntries';
-import {enterText, press, pressButton} from '../../support/interactions';
-import {
-  buildPage,
-  buildStockLevel,
-  renderInventoryRoute,
-} from '../../support/inventory';
-import {failConnection} from '../../support/replies';
+import {encodeStockKey} from '../../../src/domain/stock';
+import {enterText, pressButton, pressControl} from '../../support/interactions';
+import {buildStockLevel, renderInventoryRoute} from '../../support/inventory';
+import {buildPage, failConnection} from '../../support/replies';
 
 const level = buildStockLevel();
 const stockKey = {pointId: level.pointId, itemId: level.itemId, size: 'M'};
@@ -55,7 +51,7 @@ describe('the list of levels', () => {
   test('says so when nothing is running low', async () => {
     await renderLevels([level]);
 
-    await press('radio', 'Running low');
+    await pressControl('radio', 'Running low');
 
     expect(await screen.findByText('Nothing is running low')).toBeOnTheScreen();
   });
@@ -125,7 +121,7 @@ describe('a stock entry', () => {
 
     await pressButton('Transfer');
     await pressButton(/To point/);
-    await press('radio', 'Workshop');
+    await pressControl('radio', 'Workshop');
     await enterText('Quantity to transfer', '4');
     await pressButton('Save');
 

@@ -8,7 +8,7 @@ import {
   ReasonSheet,
   useToast,
 } from '../../../components';
-import {getDeviceState} from '../../../domain/siteStatus';
+import {getDeviceState} from '../../../domain/deviceState';
 import {
   useDecideDevice,
   useDeclineUnbindRequest,

@@ -8,7 +8,7 @@ import {
   Screen,
   Text,
 } from '../../../components';
-import {getDeviceState} from '../../../domain/siteStatus';
+import {getDeviceState} from '../../../domain/deviceState';
 import {formatDeviceCode, useFormat} from '../../../formatting';
 import {useDevice} from '../../../queries/devices';
 import {RecordLoader} from '../records/RecordLoader';

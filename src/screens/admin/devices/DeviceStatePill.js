@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StatusPill} from '../../../components';
-import {getDeviceState} from '../../../domain/siteStatus';
+import {getDeviceState} from '../../../domain/deviceState';
 import {DEVICE_STATES} from './deviceStates';
 
 export function DeviceStatePill({device}) {

@@ -8,7 +8,7 @@ import {
   useDetailSelection,
   useSearch,
 } from '../../../components';
-import {getDeviceState} from '../../../domain/siteStatus';
+import {getDeviceState} from '../../../domain/deviceState';
 import {formatDeviceCode, joinParts, useFormat} from '../../../formatting';
 import {useDevices} from '../../../queries/devices';
 import {selectDevice} from '../../../store/deviceSlice';

@@ -9,7 +9,7 @@ import {
   ListRow,
   Screen,
 } from '../../../components';
-import {getNextSetupStep} from '../../../domain/siteStatus';
+import {getNextSetupStep} from '../../../domain/siteSetup';
 import {getErrorMessage} from '../../../formatting';
 import {useReviewCount} from '../../../queries/movements';
 import {useSiteCounts} from '../../../queries/organisation';

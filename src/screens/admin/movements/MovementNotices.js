@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner, Card, ConfirmSheet, DetailGrid} from '../../../components';
-import {encodeStockKey} from '../../../domain/stockEntries';
+import {encodeStockKey} from '../../../domain/stock';
 import {useFormat} from '../../../formatting';
 import {useWaiveMissingMedia} from '../../../queries/movements';
 import {getRejectionMessage} from './movementText';

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDetailSelection, useSearch} from '../../../components';
 import {useLowStock} from '../../../queries/overview';
-import {encodeStockKey} from '../../../domain/stockEntries';
+import {encodeStockKey} from '../../../domain/stock';
 import {StockLevelDetail} from '../stock/StockLevelDetail';
 import {StockLevelRow} from '../stock/StockLevelRow';
 import {FigureListScreen} from './FigureListScreen';

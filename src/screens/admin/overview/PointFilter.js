@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {FilterSelect} from '../../../components';
-import {useAllPoints} from '../../../queries/overview';
+import {useAllPoints} from '../../../queries/points';
 import {useIsLargeText} from '../../../theme';
 
 /** Picks one point, or null for all of them. */

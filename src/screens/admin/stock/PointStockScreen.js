@@ -9,7 +9,7 @@ import {
   useDetailSelection,
   useSearch,
 } from '../../../components';
-import {encodeStockKey} from '../../../domain/stockEntries';
+import {encodeStockKey} from '../../../domain/stock';
 import {usePoint} from '../../../queries/points';
 import {useStockLevels} from '../../../queries/stock';
 import {ExportButton} from '../exports/ExportButton';

@@ -18,7 +18,7 @@ import {
   Text,
 } from '../../../components';
 import {createId} from '../../../domain/ids';
-import {decodeStockKey} from '../../../domain/stockEntries';
+import {decodeStockKey} from '../../../domain/stock';
 import {joinParts, useFormat} from '../../../formatting';
 import {useStockLevel} from '../../../queries/stock';
 import {ENTRY_APPEARANCES} from './entryAppearances';

@@ -1,10 +1,3 @@
-/** @returns {'pending'|'unbindRequested'|'approved'|'rejected'|'revoked'} */
-export function getDeviceState({status, unbindRequestedAt}) {
-  return status === 'approved' && unbindRequestedAt
-    ? 'unbindRequested'
-    : status;
-}
-
 /** Returns what a new site still has to create before its first handover, or null. */
 export function getNextSetupStep({
   activePointCount,

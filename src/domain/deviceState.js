@@ -1,0 +1,6 @@
+/** @returns {'pending'|'unbindRequested'|'approved'|'rejected'|'revoked'} */
+export function getDeviceState({status, unbindRequestedAt}) {
+  return status === 'approved' && unbindRequestedAt
+    ? 'unbindRequested'
+    : status;
+}
