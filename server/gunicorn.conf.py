@@ -1,5 +1,6 @@
 """Production settings. Never add `preload_app`: live updates between workers would be lost."""
 
+import gc
 import logging
 import os
 
@@ -33,3 +34,5 @@ def post_worker_init(_worker: object) -> None:
     from kitpoint.services.faces.encoder import load_face_models
 
     load_face_models()
+    # A full collection would otherwise traverse every imported module, and stall a request.
+    gc.freeze()

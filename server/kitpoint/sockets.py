@@ -13,10 +13,8 @@ from werkzeug.exceptions import ServiceUnavailable
 
 from kitpoint.errors import UnauthorizedError
 from kitpoint.schemas.base import Schema
-from kitpoint.services.callers import Caller
-from kitpoint.services.device_tokens import find_device_by_token
 from kitpoint.services.live_updates import ChangePublisher, list_subscribed_rooms
-from kitpoint.services.sessions import authenticate_session
+from kitpoint.services.sessions import authenticate_caller
 from kitpoint.settings import Settings
 
 MAX_MESSAGE_BYTES = 8192
@@ -65,9 +63,8 @@ def register_sockets(app: Flask, settings: Settings) -> None:
 def handle_connect(auth: Any = None) -> None:
     try:
         credentials = SocketCredentials.model_validate(auth)
-        session = authenticate_session(credentials.access_token, "access")
+        caller = authenticate_caller(credentials.access_token, "access", credentials.device_token)
     except (ValidationError, UnauthorizedError):
         raise SocketRefusedError("unauthorized") from None
-    caller = Caller(session, find_device_by_token(credentials.device_token))
     for room in list_subscribed_rooms(caller):
         join_room(room)

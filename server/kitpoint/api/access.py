@@ -5,8 +5,7 @@ import enum
 from flask import request
 
 from kitpoint.services.callers import Caller
-from kitpoint.services.device_tokens import find_device_by_token
-from kitpoint.services.sessions import authenticate_session
+from kitpoint.services.sessions import authenticate_caller
 
 DEVICE_TOKEN_HEADER = "X-Device-Token"
 
@@ -23,10 +22,11 @@ class Access(enum.StrEnum):
 def authorize_request(access: Access) -> Caller | None:
     if access == Access.PUBLIC:
         return None
-    session = authenticate_session(
-        get_bearer_token(), "refresh" if access == Access.REFRESH_TOKEN else "access"
+    caller = authenticate_caller(
+        get_bearer_token(),
+        "refresh" if access == Access.REFRESH_TOKEN else "access",
+        request.headers.get(DEVICE_TOKEN_HEADER),
     )
-    caller = Caller(session, find_device_by_token(request.headers.get(DEVICE_TOKEN_HEADER)))
     if access == Access.ADMIN:
         caller.require_admin()
     elif access == Access.APPROVED_DEVICE or (

@@ -8,14 +8,25 @@ from flask_jwt_extended import create_access_token, create_refresh_token, decode
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import ExpiredSignatureError, PyJWTError
 from sqlalchemy import bindparam, delete, select
+from sqlalchemy.orm import joinedload
 
 from kitpoint.clock import get_current_time
 from kitpoint.errors import ForbiddenError, UnauthorizedError
 from kitpoint.extensions import db
 from kitpoint.models.authentication import OperatorSession
+from kitpoint.models.device import Device
 from kitpoint.models.operator import Operator
+from kitpoint.services.callers import Caller
+from kitpoint.services.device_tokens import hash_device_token
 
-FIND_SESSION = select(OperatorSession).where(OperatorSession.id == bindparam("session_id"))
+type TokenType = Literal["access", "refresh"]
+
+FIND_CALLER = (
+    select(OperatorSession, Device)
+    .outerjoin(Device, Device.token_hash == bindparam("device_token_hash"))
+    .where(OperatorSession.id == bindparam("session_id"))
+    .options(joinedload(Device.point))
+)
 
 
 @dataclass(frozen=True)
@@ -35,7 +46,18 @@ def start_session(operator: Operator) -> SignIn:
     return SignIn(create_access_token(identity), create_refresh_token(identity), operator)
 
 
-def authenticate_session(token: str, token_type: Literal["access", "refresh"]) -> OperatorSession:
+def authenticate_caller(token: str, token_type: TokenType, device_token: str | None) -> Caller:
+    parameters = {
+        "session_id": decode_session_id(token, token_type),
+        "device_token_hash": hash_device_token(device_token) if device_token else None,
+    }
+    row = db.session.execute(FIND_CALLER, parameters).one_or_none()
+    if row is None or not row.OperatorSession.operator.active:
+        raise UnauthorizedError("session_ended", "The session has ended.")
+    return Caller(row.OperatorSession, row.Device)
+
+
+def decode_session_id(token: str, token_type: TokenType) -> UUID:
     try:
         claims = decode_token(token)
     except ExpiredSignatureError:
@@ -44,10 +66,7 @@ def authenticate_session(token: str, token_type: Literal["access", "refresh"]) -
         raise UnauthorizedError("unauthorized", "The bearer token is missing or invalid.") from None
     if claims["type"] != token_type:
         raise UnauthorizedError("unauthorized", f"Expected a token of type {token_type}.")
-    session = db.session.scalar(FIND_SESSION, {"session_id": UUID(claims["sub"])})
-    if session is None or not session.operator.active:
-        raise UnauthorizedError("session_ended", "The session has ended.")
-    return session
+    return UUID(claims["sub"])
 
 
 def refresh_session(session: OperatorSession) -> str:

@@ -4,7 +4,7 @@ from collections import Counter
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, insert, select
 
 from kitpoint.errors import ConflictError
 from kitpoint.extensions import db
@@ -17,6 +17,7 @@ from kitpoint.models.assignment import (
 from kitpoint.models.item import Item
 from kitpoint.models.movement import LineDirection, Movement, MovementLine, ReturnCondition
 from kitpoint.services.assignments import compute_due_at, get_past_due_cutoff, reduce_assignment
+from kitpoint.services.json_rows import declare_rows, encode_rows
 from kitpoint.services.movements.references import describe_line
 
 SELECT_ASSIGNMENTS = select(Assignment).where(
@@ -26,6 +27,25 @@ SELECT_ASSIGNMENTS = select(Assignment).where(
         & Assignment.item_id.in_(bindparam("item_ids"))
         & Assignment.is_active
     )
+)
+NEW_ASSIGNMENTS = declare_rows(
+    "assignments",
+    [
+        Assignment.id,
+        Assignment.employee_id,
+        Assignment.item_id,
+        Assignment.point_id,
+        Assignment.size,
+        Assignment.issued_qty,
+        Assignment.qty,
+        Assignment.issued_at,
+        Assignment.due_at,
+    ],
+)
+INSERT_ASSIGNMENTS = (
+    insert(Assignment)
+    .from_select(NEW_ASSIGNMENTS.c.keys(), select(NEW_ASSIGNMENTS))
+    .execution_options(dml_strategy="raw")
 )
 
 
@@ -88,22 +108,28 @@ def change_assignments(
             closure = build_closure(movement, held.qty, ClosureCause.CONSUMABLE_REPLACED)
             reduce_assignment(held, closure, AssignmentStatus.EXCHANGED)
 
-    db.session.add_all(
-        Assignment(
-            id=line.id,
-            employee_id=movement.employee_id,
-            item_id=line.item_id,
-            point_id=movement.point_id,
-            size=line.size,
-            issued_qty=line.qty,
-            qty=line.qty,
-            issued_at=movement.handed_over_at,
-            due_at=compute_due_at(
-                movement.handed_over_at, items[line.item_id].lifespan_days, time_zone
-            ),
+    if issued_lines:
+        rows = (
+            build_assignment_row(movement, line, items[line.item_id], time_zone)
+            for line in issued_lines
         )
-        for line in issued_lines
-    )
+        db.session.execute(INSERT_ASSIGNMENTS, {"assignments": encode_rows(rows)})
+
+
+def build_assignment_row(
+    movement: Movement, line: MovementLine, item: Item, time_zone: ZoneInfo
+) -> dict[str, object]:
+    return {
+        "id": line.id,
+        "employee_id": movement.employee_id,
+        "item_id": line.item_id,
+        "point_id": movement.point_id,
+        "size": line.size,
+        "issued_qty": line.qty,
+        "qty": line.qty,
+        "issued_at": movement.handed_over_at,
+        "due_at": compute_due_at(movement.handed_over_at, item.lifespan_days, time_zone),
+    }
 
 
 def build_closure(movement: Movement, qty: int, cause: ClosureCause) -> AssignmentClosure:

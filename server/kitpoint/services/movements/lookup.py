@@ -5,11 +5,10 @@ from uuid import UUID
 from sqlalchemy import ColumnElement
 
 from kitpoint.errors import NotFoundError
-from kitpoint.extensions import db
 from kitpoint.models.employee import Employee
 from kitpoint.models.movement import Movement
 from kitpoint.services.callers import Caller
-from kitpoint.services.locks import lock_employee, lock_request_id
+from kitpoint.services.locks import lock_employee
 from kitpoint.services.records import get_record
 
 
@@ -36,10 +35,6 @@ def require_own_movement(caller: Caller, movement: Movement) -> None:
 
 
 def lock_movement(movement_id: UUID) -> tuple[Movement, Employee | None]:
-    """Take the locks that `record_movement` takes, and return the current rows."""
-    lock_request_id(movement_id)
-    movement = get_record(Movement, movement_id)
-    employee = lock_employee(movement.employee_id)
-    # An erasure may have committed while this transaction waited for the employee's row.
-    db.session.refresh(movement)
-    return movement, employee
+    """Take the locks that `record_movement` takes, in its order, and return the current rows."""
+    employee = lock_employee(get_record(Movement, movement_id).employee_id)
+    return get_record(Movement, movement_id, for_update=True), employee

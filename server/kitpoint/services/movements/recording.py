@@ -2,23 +2,20 @@
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
-
 from kitpoint.errors import ConflictError
-from kitpoint.extensions import db
 from kitpoint.models.device import Device
 from kitpoint.models.employee import Employee
 from kitpoint.models.item import Item
 from kitpoint.models.movement import Movement, MovementStatus
 from kitpoint.schemas.movement_requests import MovementCreate
 from kitpoint.services.callers import Caller
-from kitpoint.services.locks import lock_employee, lock_request_id
+from kitpoint.services.locks import lock_employee
 from kitpoint.services.movements.application import apply_movement, publish_status
 from kitpoint.services.movements.building import add_evidence, build_movement, hash_content
+from kitpoint.services.movements.insertion import insert_movement
 from kitpoint.services.movements.references import load_items, resolve_references
+from kitpoint.services.records import get_record
 from kitpoint.transactions import commit_transaction
-
-SELECT_MOVEMENT = select(Movement).where(Movement.id == bindparam("movement_id"))
 
 
 def record_movement(caller: Caller, request: MovementCreate) -> tuple[Movement, bool]:
@@ -27,13 +24,7 @@ def record_movement(caller: Caller, request: MovementCreate) -> tuple[Movement, 
     A movement that breaks a rule is committed as rejected before `ConflictError` is raised.
     """
     sender = caller.require_approved_device()
-    lock_request_id(request.id)
     employee = lock_employee(request.employee_id)
-    movement = db.session.scalar(SELECT_MOVEMENT, {"movement_id": request.id})
-    if movement is not None:
-        handle_resend(movement, request, employee, sender)
-        return movement, False
-
     items = load_items(line.item_id for line in request.lines)
     movement = build_movement(request, items)
     if employee is None or employee.deleted_at is None:
@@ -42,14 +33,21 @@ def record_movement(caller: Caller, request: MovementCreate) -> tuple[Movement, 
     movement.uploaded_by = caller.operator.id
     # Most movements apply; inserting them in that status saves an update.
     movement.status = MovementStatus.APPLIED
-    db.session.add(movement)
-    db.session.flush()
-    apply_or_reject(movement, employee, items, sender)
-    return movement, True
+    if insert_movement(movement):
+        apply_or_reject(movement, employee, items, sender)
+        return movement, True
+
+    stored_movement = get_record(Movement, request.id, for_update=True)
+    handle_resend(stored_movement, request, employee, items, sender)
+    return stored_movement, False
 
 
 def handle_resend(
-    movement: Movement, request: MovementCreate, employee: Employee | None, sender: Device
+    movement: Movement,
+    request: MovementCreate,
+    employee: Employee | None,
+    items: dict[UUID, Item],
+    sender: Device,
 ) -> None:
     if movement.is_employee_deleted:
         return
@@ -60,7 +58,6 @@ def handle_resend(
     # still be able to upload the media and see the status.
     movement.sender_device_id = sender.id
     if movement.status == MovementStatus.REJECTED:
-        items = load_items(line.item_id for line in movement.lines)
         apply_or_reject(movement, employee, items, sender)
 
 
@@ -72,13 +69,18 @@ def apply_or_reject(
         references = resolve_references(movement, employee, items)
         apply_movement(movement, references, judged_at=[movement.handed_over_at])
     except ConflictError as error:
-        movement.status = MovementStatus.REJECTED
-        movement.rejection_code = error.code
-        movement.rejection_details = error.details
-        publish_status(movement)
-        commit_transaction()
+        commit_rejection(movement.id, error)
         details = error.details | {"status": MovementStatus.REJECTED}
         raise ConflictError(error.code, error.message, details) from None
+
+
+def commit_rejection(movement_id: UUID, error: ConflictError) -> None:
+    movement = get_record(Movement, movement_id)
+    movement.status = MovementStatus.REJECTED
+    movement.rejection_code = error.code
+    movement.rejection_details = error.details
+    publish_status(movement)
+    commit_transaction()
 
 
 def check_sender(movement: Movement, sender: Device) -> None:

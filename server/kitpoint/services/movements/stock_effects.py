@@ -14,7 +14,7 @@ from kitpoint.models.stock import StockEntryType
 from kitpoint.services.stock.ledger import (
     OutOfStockError,
     StockKey,
-    change_stock_level,
+    change_stock_levels,
     create_stock_rows,
     is_included_in_count,
     lock_stock_rows,
@@ -43,9 +43,13 @@ def change_stock(movement: Movement, entry_type: StockEntryType, operator_id: UU
     create_stock_rows([key for key, qty_change in net_changes.items() if qty_change > 0])
     rows = lock_stock_rows([key for key, qty_change in net_changes.items() if qty_change != 0])
     counted_keys = {
-        key for key, stock in rows.items() if is_included_in_count(stock, movement.handed_over_at)
+        key for key, level in rows.items() if is_included_in_count(level, movement.handed_over_at)
     }
-    changes = {key: change for key, change in net_changes.items() if key not in counted_keys}
+    changes = {
+        key: change
+        for key, change in net_changes.items()
+        if change != 0 and key not in counted_keys
+    }
 
     for key, qty_change in changes.items():
         available_qty = rows[key].qty if key in rows else 0
@@ -53,8 +57,4 @@ def change_stock(movement: Movement, entry_type: StockEntryType, operator_id: UU
             name = next(line.item_name for line in movement.lines if line.item_id == key.item_id)
             raise OutOfStockError(key, name, available_qty, -qty_change)
 
-    for key, qty_change in changes.items():
-        if qty_change != 0:
-            change_stock_level(
-                rows[key], qty_change, entry_type, movement_id=movement.id, operator_id=operator_id
-            )
+    change_stock_levels(changes, entry_type, movement_id=movement.id, operator_id=operator_id)

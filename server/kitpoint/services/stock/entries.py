@@ -1,6 +1,7 @@
 """An administrator's stock changes: goods receipts, counts, transfers, write-offs and minimums."""
 
 from collections.abc import Mapping
+from functools import partial
 from uuid import UUID
 
 from sqlalchemy import select
@@ -18,7 +19,7 @@ from kitpoint.services.locks import lock_request_id
 from kitpoint.services.stock.ledger import (
     OutOfStockError,
     StockKey,
-    change_stock_level,
+    change_stock_levels,
     create_stock_rows,
     lock_stock_rows,
 )
@@ -40,22 +41,16 @@ def record_stock_entry(operator: Operator, request: StockEntryCreate) -> bool:
     qty_change = compute_qty_change(entry_type, request.qty, rows[key].qty)
     if rows[key].qty + qty_change < 0:
         raise OutOfStockError(key, item.name, rows[key].qty, request.qty)
-    columns = {"request_id": request.id, "operator_id": operator.id, "note": request.note or None}
-    change_stock_level(
-        rows[key],
-        qty_change,
-        entry_type,
-        counterpart_point_id=request.destination_point_id,
-        **columns,
+    change_levels = partial(
+        change_stock_levels,
+        entry_type=entry_type,
+        request_id=request.id,
+        operator_id=operator.id,
+        note=request.note or None,
     )
+    change_levels({key: qty_change}, counterpart_point_id=request.destination_point_id)
     if destination_key:
-        change_stock_level(
-            rows[destination_key],
-            request.qty,
-            entry_type,
-            counterpart_point_id=request.point_id,
-            **columns,
-        )
+        change_levels({destination_key: request.qty}, counterpart_point_id=request.point_id)
 
     details = {"itemId": item.id, "size": key.size, "qty": request.qty}
     record_audit_entry(operator, f"stock.{entry_type}", request.point_id, details)
@@ -67,10 +62,8 @@ def record_stock_entry(operator: Operator, request: StockEntryCreate) -> bool:
 def record_counts(counts: Mapping[StockKey, int], operator_id: UUID | None) -> None:
     """Set the level of each key, which the caller has validated."""
     create_stock_rows(counts)
-    for key, stock in lock_stock_rows(counts).items():
-        change_stock_level(
-            stock, counts[key] - stock.qty, StockEntryType.COUNT, operator_id=operator_id
-        )
+    qty_changes = {key: counts[key] - level.qty for key, level in lock_stock_rows(counts).items()}
+    change_stock_levels(qty_changes, StockEntryType.COUNT, operator_id=operator_id)
     for point_id in {key.point_id for key in counts}:
         publish_change("stock", point_id=point_id)
 
@@ -79,7 +72,7 @@ def set_minimum_qty(operator: Operator, request: MinimumQtyUpdate) -> None:
     validate_stock_key(request)
     key = get_stock_key(request)
     create_stock_rows([key])
-    lock_stock_rows([key])[key].minimum_qty = request.minimum_qty
+    db.session.get_one(Stock, key).minimum_qty = request.minimum_qty
     details = {"itemId": key.item_id, "size": key.size, "qty": request.minimum_qty}
     record_audit_entry(operator, "stock.minimum_set", key.point_id, details)
     publish_change("stock", point_id=key.point_id)

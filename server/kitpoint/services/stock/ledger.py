@@ -1,17 +1,18 @@
 """The only code that changes a stock level."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Mapping
 from datetime import datetime
-from typing import Any, NamedTuple
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Text, Uuid, bindparam, func, select, tuple_
-from sqlalchemy.dialects.postgresql import ARRAY, insert
+from sqlalchemy import bindparam, func, select, tuple_, update
+from sqlalchemy.dialects.postgresql import insert
 
 from kitpoint.clock import get_current_time
 from kitpoint.errors import ConflictError
 from kitpoint.extensions import db
 from kitpoint.models.stock import Stock, StockEntry, StockEntryType
+from kitpoint.services.json_rows import declare_rows, encode_rows
 
 
 class StockKey(NamedTuple):
@@ -20,17 +21,13 @@ class StockKey(NamedTuple):
     size: str
 
 
+class StockLevel(NamedTuple):
+    qty: int
+    counted_at: datetime | None
+
+
 KEY_COLUMNS = (Stock.point_id, Stock.item_id, Stock.size)
-# Three arrays keep the statement the same for one key or a whole import.
-REQUESTED_KEYS = (
-    func.unnest(
-        bindparam("point_ids", type_=ARRAY(Uuid)),
-        bindparam("item_ids", type_=ARRAY(Uuid)),
-        bindparam("sizes", type_=ARRAY(Text)),
-    )
-    .table_valued(*StockKey._fields)
-    .render_derived()
-)
+REQUESTED_KEYS = declare_rows("keys", KEY_COLUMNS)
 # Insert and lock rows in primary-key order so concurrent writers cannot deadlock.
 CREATE_ROWS = (
     insert(Stock)
@@ -39,11 +36,45 @@ CREATE_ROWS = (
     .execution_options(dml_strategy="raw")
 )
 LOCK_ROWS = (
-    select(Stock)
+    select(*KEY_COLUMNS, Stock.qty, Stock.counted_at)
     .where(tuple_(*KEY_COLUMNS).in_(select(REQUESTED_KEYS)))
     .order_by(*KEY_COLUMNS)
     .with_for_update(key_share=True, of=Stock)
-    .execution_options(populate_existing=True)
+)
+
+CHANGES = declare_rows("changes", [*KEY_COLUMNS, StockEntry.qty_change])
+CHANGED_ROWS = (
+    update(Stock)
+    .where(*(column == CHANGES.c[column.name] for column in KEY_COLUMNS))
+    .values(
+        qty=Stock.qty + CHANGES.c.qty_change,
+        counted_at=func.coalesce(
+            bindparam("count_time", type_=Stock.counted_at.type), Stock.counted_at
+        ),
+    )
+    .returning(*KEY_COLUMNS, CHANGES.c.qty_change, Stock.qty.label("qty_after"))
+    .cte("changed_rows")
+)
+SHARED_ENTRY_COLUMNS = (
+    StockEntry.entry_type,
+    StockEntry.created_at,
+    StockEntry.operator_id,
+    StockEntry.movement_id,
+    StockEntry.request_id,
+    StockEntry.counterpart_point_id,
+    StockEntry.note,
+)
+NEW_ENTRIES = select(
+    CHANGED_ROWS,
+    *(
+        bindparam(column.name, type_=column.type).label(column.name)
+        for column in SHARED_ENTRY_COLUMNS
+    ),
+)
+CHANGE_LEVELS = (
+    insert(StockEntry)
+    .from_select(NEW_ENTRIES.selected_columns.keys(), NEW_ENTRIES)
+    .execution_options(dml_strategy="raw")
 )
 
 
@@ -62,50 +93,56 @@ class OutOfStockError(ConflictError):
         )
 
 
-def build_key_parameters(keys: Collection[StockKey]) -> dict[str, Any]:
-    return {
-        "point_ids": [key.point_id for key in keys],
-        "item_ids": [key.item_id for key in keys],
-        "sizes": [key.size for key in keys],
-    }
+def encode_keys(keys: Collection[StockKey]) -> dict[str, str]:
+    return {"keys": encode_rows(key._asdict() for key in keys)}
 
 
 def create_stock_rows(keys: Collection[StockKey]) -> None:
     """Insert a row of quantity 0 for each key that has none. Call it before `lock_stock_rows`."""
     if keys:
-        db.session.execute(CREATE_ROWS, build_key_parameters(keys))
+        db.session.execute(CREATE_ROWS, encode_keys(keys))
 
 
-def lock_stock_rows(keys: Collection[StockKey]) -> dict[StockKey, Stock]:
+def lock_stock_rows(keys: Collection[StockKey]) -> dict[StockKey, StockLevel]:
     """Lock the rows of `keys` that exist. A transaction calls this once, with all of its keys."""
     if not keys:
         return {}
-    rows = db.session.scalars(LOCK_ROWS, build_key_parameters(keys))
-    return {StockKey(row.point_id, row.item_id, row.size): row for row in rows}
+    rows = db.session.execute(LOCK_ROWS, encode_keys(keys))
+    return {
+        StockKey(point_id, item_id, size): StockLevel(qty, counted_at)
+        for point_id, item_id, size, qty, counted_at in rows
+    }
 
 
-def is_included_in_count(stock: Stock, handed_over_at: datetime) -> bool:
+def is_included_in_count(level: StockLevel, handed_over_at: datetime) -> bool:
     """Whether the latest count of the shelf already reflects a handover at that time."""
-    return stock.counted_at is not None and handed_over_at < stock.counted_at
+    return level.counted_at is not None and handed_over_at < level.counted_at
 
 
-def change_stock_level(
-    stock: Stock, qty_change: int, entry_type: StockEntryType, **entry_columns: Any
+def change_stock_levels(
+    qty_changes: Mapping[StockKey, int],
+    entry_type: StockEntryType,
+    *,
+    operator_id: UUID | None = None,
+    movement_id: UUID | None = None,
+    request_id: UUID | None = None,
+    counterpart_point_id: UUID | None = None,
+    note: str | None = None,
 ) -> None:
-    """Add `qty_change` to the locked row `stock`, and append the ledger entry that explains it."""
+    """Add each change to its locked row, and append the ledger entries, in one statement."""
+    if not qty_changes:
+        return
     now = get_current_time()
-    stock.qty += qty_change
-    if entry_type == StockEntryType.COUNT:
-        stock.counted_at = now
-    db.session.add(
-        StockEntry(
-            entry_type=entry_type,
-            point_id=stock.point_id,
-            item_id=stock.item_id,
-            size=stock.size,
-            qty_change=qty_change,
-            qty_after=stock.qty,
-            created_at=now,
-            **entry_columns,
-        )
-    )
+    changes = (key._asdict() | {"qty_change": change} for key, change in qty_changes.items())
+    parameters = {
+        "changes": encode_rows(changes),
+        "count_time": now if entry_type == StockEntryType.COUNT else None,
+        "entry_type": entry_type,
+        "created_at": now,
+        "operator_id": operator_id,
+        "movement_id": movement_id,
+        "request_id": request_id,
+        "counterpart_point_id": counterpart_point_id,
+        "note": note,
+    }
+    db.session.execute(CHANGE_LEVELS, parameters)
