@@ -22,11 +22,15 @@ const VIDEO_STYLE = {
 // A portrait is sized and faded so that its face sits in the oval guide.
 const PICTURE_STYLE = {
   position: 'absolute',
-  top: '40%',
+  top: 'max(40%, 220px)',
   left: '50%',
-  height: '62%',
+  height: 'max(62%, 340px)',
   transform: 'translate(-50%, -46%)',
-  maskImage: 'linear-gradient(transparent, #000 12%, #000 82%, transparent)',
+  maskImage: [
+    'linear-gradient(transparent, #000 12%, #000 82%, transparent)',
+    'linear-gradient(90deg, transparent, #000 12%, #000 88%, transparent)',
+  ].join(),
+  maskComposite: 'intersect',
 };
 
 const VIEW_STYLE = {overflow: 'hidden'};

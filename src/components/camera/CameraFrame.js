@@ -100,7 +100,11 @@ export function CameraFrame({
         <ViewfinderGuide shape={guideShape} tone={guideTone} />
         <ScrollView
           style={[styles.scrim, hasSidePanel ? styles.sidePanel : styles.panel]}
-          contentContainerStyle={[sideInsets, {paddingBottom: insets.bottom}]}>
+          contentContainerStyle={[
+            hasSidePanel && styles.centredContent,
+            sideInsets,
+            {paddingBottom: insets.bottom},
+          ]}>
           <View style={styles.controls}>
             <View aria-live="polite" style={styles.hint}>
               {isLargeText && note}
@@ -139,6 +143,7 @@ const useStyles = createThemedStyles(theme => ({
   bodyWithSidePanel: {flexDirection: 'row'},
   panel: {flexGrow: 0},
   sidePanel: {flex: 1},
+  centredContent: {flexGrow: 1, justifyContent: 'center'},
   controls: {
     alignSelf: 'center',
     width: '100%',
