@@ -62,7 +62,7 @@ export function createApi({
     }
   }
 
-  async function request(method, path, options) {
+  async function sendRequest(method, path, options) {
     try {
       return await sendAuthenticated(headers =>
         transport.send(method, path, {...options, headers}),
@@ -88,7 +88,7 @@ export function createApi({
   }
 
   async function getDataUri(path) {
-    return readAsDataUri(await request('GET', path, {parseAs: 'blob'}));
+    return readAsDataUri(await sendRequest('GET', path, {parseAs: 'blob'}));
   }
 
   async function downloadWithHeaders({url, fileName}, headers) {
@@ -125,11 +125,11 @@ export function createApi({
   }
 
   return {
-    get: (path, options) => request('GET', path, options),
-    post: (path, options) => request('POST', path, options),
-    put: (path, options) => request('PUT', path, options),
-    patch: (path, options) => request('PATCH', path, options),
-    delete: (path, options) => request('DELETE', path, options),
+    get: (path, options) => sendRequest('GET', path, options),
+    post: (path, options) => sendRequest('POST', path, options),
+    put: (path, options) => sendRequest('PUT', path, options),
+    patch: (path, options) => sendRequest('PATCH', path, options),
+    delete: (path, options) => sendRequest('DELETE', path, options),
     postWithoutSession: (path, options) =>
       transport.send('POST', path, options),
     createFormData,

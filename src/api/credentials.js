@@ -19,7 +19,7 @@ export function createCredentials({secureStorage, getServerUrl}) {
     }
   }
 
-  function save(name, value) {
+  function saveValue(name, value) {
     values[name] = value;
     return runStorageOperation(() =>
       value === null
@@ -35,7 +35,7 @@ export function createCredentials({secureStorage, getServerUrl}) {
     load,
     getSession: () => values.session,
     getDeviceToken: () => values.deviceToken,
-    saveSession: session => save('session', session),
-    saveDeviceToken: deviceToken => save('deviceToken', deviceToken),
+    saveSession: session => saveValue('session', session),
+    saveDeviceToken: deviceToken => saveValue('deviceToken', deviceToken),
   };
 }

@@ -41,7 +41,7 @@ async function runTransaction(sql, operation) {
   }
 }
 
-async function migrate(sql) {
+async function applyMigrations(sql) {
   const {user_version: version} = await sql.selectOne('PRAGMA user_version');
   for (let index = version; index < MIGRATIONS.length; index += 1) {
     await runTransaction(sql, async () => {
@@ -53,7 +53,7 @@ async function migrate(sql) {
   }
 }
 
-async function connect(platform) {
+async function openConnection(platform) {
   const connection = await runStorageOperation(async () =>
     platform.sqlite.open({
       name: DATABASE_NAME,
@@ -64,7 +64,7 @@ async function connect(platform) {
     const sql = createExecutor(connection);
     await sql.execute('PRAGMA secure_delete = ON');
     await sql.execute(`PRAGMA cache_size = -${CACHE_SIZE_KIB}`);
-    await migrate(sql);
+    await applyMigrations(sql);
     return connection;
   } catch (error) {
     await connection.close();
@@ -80,23 +80,23 @@ export function createDatabase(platform) {
   let connection = null;
   let queue = Promise.resolve();
 
-  function enqueue(operation) {
+  function enqueueOperation(operation) {
     const result = queue.then(operation);
     queue = result.catch(() => {});
     return result;
   }
 
   function read(operation) {
-    return enqueue(() => operation(createExecutor(connection)));
+    return enqueueOperation(() => operation(createExecutor(connection)));
   }
 
   return {
     open: () =>
-      enqueue(async () => {
-        connection ??= await connect(platform);
+      enqueueOperation(async () => {
+        connection ??= await openConnection(platform);
       }),
     close: () =>
-      enqueue(async () => {
+      enqueueOperation(async () => {
         await connection?.close();
         connection = null;
       }),

@@ -1,4 +1,4 @@
-import {getMovementSyncStatus} from '../domain/syncState';
+import {getMovementSyncStatus} from '../domain/movementSyncStatus';
 import {IS_FOR_CURRENT_SERVER, SELECT_FAILED_IDS} from './sqlFragments';
 
 const PAGE_SIZE = 50;

@@ -82,7 +82,7 @@ export const itemForm = {
   }),
 };
 
-const requirePairedCoordinate = (otherName, limit) =>
+const buildCoordinateSchema = (otherName, limit) =>
   number()
     .nullable()
     .min(-limit)
@@ -99,8 +99,8 @@ export const pointForm = {
   schema: object({
     name: nameSchema.required(),
     code: codeSchema.required(),
-    lat: requirePairedCoordinate('lng', 90),
-    lng: requirePairedCoordinate('lat', 180),
+    lat: buildCoordinateSchema('lng', 90),
+    lng: buildCoordinateSchema('lat', 180),
   }),
   toValues: ({name = '', code = '', lat = null, lng = null} = {}) => ({
     name,

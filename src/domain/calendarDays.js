@@ -20,6 +20,10 @@ export function addDays(day, dayCount) {
   return formatDay(moment.utc(day).add(dayCount, 'days'));
 }
 
+export function countDaysBetween(fromDay, toDay) {
+  return moment.utc(toDay).diff(moment.utc(fromDay), 'days');
+}
+
 /** Returns the half-open range that covers both days. An omitted day leaves that end unbounded. */
 export function getDayRange(fromDay, toDay, timeZone) {
   return {
@@ -37,5 +41,5 @@ export function getDueAt(issuedAt, lifespanDays, timeZone) {
 
 /** Returns 0 on the due day and a negative count after it. */
 export function getDaysUntilDue(dueAt, today, timeZone) {
-  return moment.utc(getDay(dueAt, timeZone)).diff(moment.utc(today), 'days');
+  return countDaysBetween(today, getDay(dueAt, timeZone));
 }

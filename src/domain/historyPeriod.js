@@ -1,5 +1,4 @@
-import moment from 'moment-timezone';
-import {addDays} from './calendarDays';
+import {addDays, countDaysBetween} from './calendarDays';
 
 const DEFAULT_DAY_COUNT = 7;
 
@@ -19,8 +18,6 @@ export function resolvePeriod({from, to, selectedOn}, today) {
   if (to !== selectedOn) {
     return {from, to};
   }
-  const elapsedDayCount = moment
-    .utc(today)
-    .diff(moment.utc(selectedOn), 'days');
+  const elapsedDayCount = countDaysBetween(selectedOn, today);
   return {from: addDays(from, elapsedDayCount), to: today};
 }

@@ -30,7 +30,10 @@ export const IMPORT_FIELDS = {
 /** Refuses a file that the server would refuse, before a slow upload. */
 export function checkImportFileSize({size}) {
   if (size > MAX_FILE_BYTES) {
-    throw new AppError('import_too_large');
+    throw new AppError(
+      'import_too_large',
+      `File size ${size} exceeds ${MAX_FILE_BYTES} bytes`,
+    );
   }
 }
 

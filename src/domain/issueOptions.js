@@ -1,5 +1,5 @@
 import {listKitGaps} from './kit';
-import {normalizeSearchText} from './searchText';
+import {createItemMatcher} from './searchText';
 import {getStockQty} from './stock';
 
 export function getTotalStockQty(stock, item) {
@@ -19,9 +19,7 @@ export function listIssueOptions(
   {lines, pinnedItemIds, searchText},
 ) {
   const gaps = listKitGaps(equipment);
-  const term = normalizeSearchText(searchText);
-  const isMatch = ({name, sku}) =>
-    normalizeSearchText(`${name} ${sku}`).includes(term);
+  const isMatch = createItemMatcher(searchText);
 
   function getRank({item, missingQty}) {
     if (pinnedItemIds.includes(item.id)) {

@@ -21,7 +21,7 @@ export function findAssignment({assignments}, assignmentId) {
   return assignments.find(assignment => assignment.id === assignmentId);
 }
 
-function listHeld({assignments}, itemId) {
+function listHeldAssignments({assignments}, itemId) {
   return assignments.filter(assignment => assignment.itemId === itemId);
 }
 
@@ -62,7 +62,7 @@ export function listKitGaps(equipment) {
   }
   return equipment.items.flatMap(item => {
     const requiredQty = getRequiredQty(equipment, item);
-    const held = listHeld(equipment, item.id);
+    const held = listHeldAssignments(equipment, item.id);
     const usable = item.requiresReturn
       ? held
       : held.filter(assignment => !isOverdue(assignment, equipment.calendar));
@@ -79,7 +79,7 @@ export function isFullyEquipped(equipment) {
   );
   const isMet = item =>
     sumQty(
-      listHeld(equipment, item.id).filter(
+      listHeldAssignments(equipment, item.id).filter(
         row => !isOverdue(row, equipment.calendar),
       ),
     ) >= getRequiredQty(equipment, item);
@@ -113,7 +113,7 @@ export function findEarlyReissue(equipment, item) {
   if (listKitGaps(equipment).some(gap => gap.item.id === item.id)) {
     return undefined;
   }
-  return listHeld(equipment, item.id).find(
+  return listHeldAssignments(equipment, item.id).find(
     assignment =>
       getElapsedShare(assignment, equipment.calendar) <
       EARLY_REISSUE_ELAPSED_SHARE,

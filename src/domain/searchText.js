@@ -26,3 +26,9 @@ export function normalizeSearchText(text) {
     .replace(/\s+/g, ' ')
     .trim();
 }
+
+/** Returns a predicate for the items whose name or SKU contains `searchText`. */
+export function createItemMatcher(searchText) {
+  const term = normalizeSearchText(searchText);
+  return ({name, sku}) => normalizeSearchText(`${name} ${sku}`).includes(term);
+}

@@ -1,4 +1,4 @@
-import {normalizeSearchText} from './searchText';
+import {createItemMatcher} from './searchText';
 import {isLowStock} from './stock';
 
 function summarizeItem(item, stockRows) {
@@ -37,11 +37,9 @@ export function filterStockSummaries(
   summaries,
   {searchText = '', onlyLow = false},
 ) {
-  const term = normalizeSearchText(searchText);
+  const isMatch = createItemMatcher(searchText);
   return summaries.filter(
-    ({name, sku, isLow}) =>
-      (isLow || !onlyLow) &&
-      normalizeSearchText(`${name} ${sku}`).includes(term),
+    summary => (summary.isLow || !onlyLow) && isMatch(summary),
   );
 }
 

@@ -1,4 +1,5 @@
 import {usePlatform} from '../context/ServicesContext';
+import {useSaveRecord} from './records';
 import {
   usePagedList,
   useServerImage,
@@ -6,7 +7,7 @@ import {
   useServerQuery,
 } from './serverQueries';
 
-const ENROLMENT_TIMEOUT_MS = 60000;
+const ENROLMENT_TIMEOUT_MS = 60_000;
 
 const EMPLOYEE_KEYS = [['employees'], ['overview']];
 
@@ -43,18 +44,11 @@ export function useFaceConsent(id) {
 }
 
 export function useCreateEmployee() {
-  return useServerMutation({
-    request: (api, body) => api.post('/employees', {body}),
-    invalidates: EMPLOYEE_KEYS,
-  });
+  return useSaveRecord('employees');
 }
 
 export function useUpdateEmployee(id) {
-  return useServerMutation({
-    request: (api, body) =>
-      api.patch('/employees/{id}', {...buildPathParams(id), body}),
-    invalidates: EMPLOYEE_KEYS,
-  });
+  return useSaveRecord('employees', id);
 }
 
 export function useEraseEmployee(id) {
@@ -68,7 +62,7 @@ export function useEraseEmployee(id) {
 export function useEnrolFace(id) {
   const {files} = usePlatform();
 
-  async function request(api, {photos, signatureBase64, consentText}) {
+  async function uploadEnrolment(api, {photos, signatureBase64, consentText}) {
     const signatureUri = await files.writeTemporary(
       'consent.png',
       signatureBase64,
@@ -95,7 +89,11 @@ export function useEnrolFace(id) {
     }
   }
 
-  return useServerMutation({request, invalidates: EMPLOYEE_KEYS, gcTime: 0});
+  return useServerMutation({
+    request: uploadEnrolment,
+    invalidates: EMPLOYEE_KEYS,
+    gcTime: 0,
+  });
 }
 
 export function useWithdrawConsent(id) {

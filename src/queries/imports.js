@@ -5,7 +5,7 @@ import {checkImportFileSize} from '../domain/imports';
 import {useServerMutation} from './serverQueries';
 import {useShareDownload} from './sharing';
 
-const IMPORT_TIMEOUT_MS = 120000;
+const IMPORT_TIMEOUT_MS = 120_000;
 
 async function uploadFile(api, kind, file, dryRun) {
   checkImportFileSize(file);

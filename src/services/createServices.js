@@ -93,7 +93,7 @@ export function createServices(
 
   // React may mount, unmount and mount again without waiting in between.
   let lifecycle = Promise.resolve();
-  function enqueue(step) {
+  function enqueueStep(step) {
     lifecycle = lifecycle.then(step, step);
     return lifecycle;
   }
@@ -112,7 +112,7 @@ export function createServices(
     roster: createRoster({...base, sync}),
     history: createHistory(base),
     movements: createMovements({...base, location, sync, pendingConfirmations}),
-    start: () => enqueue(start),
-    stop: () => enqueue(stop),
+    start: () => enqueueStep(start),
+    stop: () => enqueueStep(stop),
   };
 }

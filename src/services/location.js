@@ -31,7 +31,7 @@ export function createLocation({platform: {location, settingsStorage}}) {
   }
 
   /** Never rejects: a movement proceeds without coordinates. */
-  function prepare() {
+  function refreshFix() {
     pendingUpdate ??= updateFix()
       .catch(() => {})
       .finally(() => {
@@ -42,13 +42,13 @@ export function createLocation({platform: {location, settingsStorage}}) {
 
   /** Keeps the fix recent until the returned function is called. */
   function startUpdates() {
-    prepare();
-    const timer = setInterval(prepare, REFRESH_INTERVAL_MS);
+    refreshFix();
+    const timer = setInterval(refreshFix, REFRESH_INTERVAL_MS);
     return () => clearInterval(timer);
   }
 
   return {
-    prepare,
+    refreshFix,
     startUpdates,
     getCoordinates: () => getCoordinates(lastFix, Date.now()),
   };

@@ -9,7 +9,7 @@ export function createPreferences({platform: {settingsStorage}, store}) {
     store.dispatch(preferencesChanged(JSON.parse(text)));
   }
 
-  async function update(changes) {
+  async function savePreferences(changes) {
     store.dispatch(preferencesChanged(changes));
     const text = JSON.stringify(selectPreferences(store.getState()));
     await runStorageOperation(() => settingsStorage.setItem(STORAGE_KEY, text));
@@ -17,7 +17,7 @@ export function createPreferences({platform: {settingsStorage}, store}) {
 
   return {
     load,
-    setTheme: theme => update({theme}),
-    setLanguage: language => update({language}),
+    setTheme: theme => savePreferences({theme}),
+    setLanguage: language => savePreferences({language}),
   };
 }

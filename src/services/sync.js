@@ -60,14 +60,14 @@ export function createSync(dependencies) {
     return waitUntilIdle();
   }
 
-  async function poll() {
+  async function pollServer() {
     if (isForeground) {
       await Promise.all(allTasks.map(task => task.runUnlessBackingOff()));
       liveUpdates.reconnectIfRefused();
     }
   }
 
-  async function handleConditions() {
+  async function handleConditionsChange() {
     const state = store.getState();
     const operator = selectOperator(state);
     const device = selectDevice(state);
@@ -99,25 +99,25 @@ export function createSync(dependencies) {
   async function start() {
     const unsubscribeFromNetwork = platform.network.subscribe(setOnline);
     setOnline(await platform.network.isOnline());
-    const unsubscribeFromStore = store.subscribe(handleConditions);
-    const pollTimer = setInterval(poll, POLL_INTERVAL_MS);
+    const unsubscribeFromStore = store.subscribe(handleConditionsChange);
+    const pollTimer = setInterval(pollServer, POLL_INTERVAL_MS);
     stopListeners = () => {
       unsubscribeFromNetwork();
       unsubscribeFromStore();
       clearInterval(pollTimer);
     };
-    handleConditions();
+    handleConditionsChange();
   }
 
   function stop() {
     stopListeners?.();
     stopListeners = null;
-    handleConditions();
+    handleConditionsChange();
   }
 
   async function setForeground(value) {
     isForeground = value;
-    handleConditions();
+    handleConditionsChange();
     // iOS does not deliver network changes to an app in the background.
     if (isForeground) {
       setOnline(await platform.network.isOnline());

@@ -2,7 +2,7 @@
 import NativeFormData from 'react-native/Libraries/Network/FormData';
 import * as nativeFetch from 'whatwg-fetch';
 import {createApi} from '../../src/api/createApi';
-import {installFakeClock, waitUntil} from '../support/startTerminal';
+import {installFakeClock, waitUntil} from '../support/clock';
 
 // These tests run the client on React Native's own fetch and FormData, down to XMLHttpRequest.
 

@@ -6,12 +6,12 @@ import {
   buildMovementInput,
   buildOrganisation,
 } from '../support/builders';
+import {DAY_MS, installFakeClock} from '../support/clock';
 import {buildSnapshotPage} from '../support/defaultRoutes';
 import {replyWithError} from '../support/replies';
-import {installFakeClock, startTerminal} from '../support/startTerminal';
+import {startTerminal} from '../support/startTerminal';
 
 const TIME_ZONE = 'America/Sao_Paulo';
-const DAY_MS = 86_400_000;
 
 let terminal;
 
@@ -132,13 +132,11 @@ test('the type filter lists only that type', async () => {
 });
 
 test('the failed filter lists only failed movements', async () => {
-  await terminal.issue();
-  await terminal.waitUntilIdle();
+  await terminal.issueAndSync();
   terminal.server.on('POST /movements', () =>
     replyWithError(409, 'out_of_stock', {status: 'rejected'}),
   );
-  const failedId = await terminal.issue();
-  await terminal.waitUntilIdle();
+  const failedId = await terminal.issueAndSync();
 
   expect(await listIds({onlyFailed: true})).toEqual([failedId]);
 });
@@ -171,8 +169,7 @@ test("a queued movement's signature is read from the device", async () => {
 
 test("a sent movement's signature is read from the server, even before the local file is gone", async () => {
   jest.spyOn(terminal.platform.files, 'remove').mockResolvedValue();
-  const movementId = await terminal.issue();
-  await terminal.waitUntilIdle();
+  const movementId = await terminal.issueAndSync();
   const {signatureId} = await terminal.getMovement(movementId);
   const {api, history} = terminal.services;
   jest

@@ -1,4 +1,5 @@
-import {installFakeClock, startTerminal} from '../support/startTerminal';
+import {installFakeClock} from '../support/clock';
+import {startTerminal} from '../support/startTerminal';
 
 const COORDINATES = {lat: 41.15, lng: -8.61};
 
@@ -18,7 +19,7 @@ async function obtainFix(accuracyM) {
     accuracyM,
     timestamp: Date.now(),
   });
-  await terminal.services.location.prepare();
+  await terminal.services.location.refreshFix();
 }
 
 async function recordLatitude() {
@@ -60,7 +61,7 @@ test('a fix is dropped when the permission is withdrawn', async () => {
   await obtainFix(10);
 
   location.permission = 'denied';
-  await terminal.services.location.prepare();
+  await terminal.services.location.refreshFix();
 
   expect(await recordLatitude()).toBeNull();
 });
@@ -68,7 +69,7 @@ test('a fix is dropped when the permission is withdrawn', async () => {
 test('a failing location service leaves the coordinates null', async () => {
   location.getFix = () => Promise.reject(new Error('No provider'));
 
-  await terminal.services.location.prepare();
+  await terminal.services.location.refreshFix();
 
   expect(await recordLatitude()).toBeNull();
 });
@@ -77,9 +78,9 @@ test('the permission is requested once, also across a restart', async () => {
   Object.assign(location, {permission: 'undetermined', answer: 'undetermined'});
   const requestPermission = jest.spyOn(location, 'requestPermission');
 
-  await terminal.services.location.prepare();
+  await terminal.services.location.refreshFix();
   await terminal.restart();
-  await terminal.services.location.prepare();
+  await terminal.services.location.refreshFix();
 
   expect(requestPermission).toHaveBeenCalledTimes(1);
 });

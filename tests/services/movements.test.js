@@ -73,7 +73,7 @@ test('Confirm does not wait for the server', async () => {
 test('Confirm does not wait for a location fix', async () => {
   terminal.platform.location.permission = 'granted';
   terminal.platform.location.getFix = neverReply;
-  terminal.services.location.prepare();
+  terminal.services.location.refreshFix();
 
   await confirm(input);
 

@@ -10,17 +10,14 @@ import {
   selectIsSignedIn,
 } from '../../src/store/sessionSlice';
 import {buildOperator} from '../support/builders';
+import {installFakeClock, waitUntil} from '../support/clock';
 import {
   neverReply,
   replyWithCaptivePortal,
   replyWithError,
 } from '../support/replies';
 import {bindDevice, signIn, startServices} from '../support/startServices';
-import {
-  installFakeClock,
-  startTerminal,
-  waitUntil,
-} from '../support/startTerminal';
+import {startTerminal} from '../support/startTerminal';
 
 const POST_REFRESH = 'POST /auth/refresh';
 

@@ -1,6 +1,5 @@
 import {createId} from '../../src/domain/ids';
-
-const DAY_MS = 86_400_000;
+import {DAY_MS} from './clock';
 
 // A 1x1 PNG.
 export const IMAGE_BASE64 =

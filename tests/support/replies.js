@@ -24,3 +24,17 @@ export function failConnection() {
 export function neverReply() {
   return new Promise(() => {});
 }
+
+export function buildPage(items) {
+  return {items, nextCursor: null};
+}
+
+export function rejectAsOutOfStock() {
+  return replyWithError(409, 'out_of_stock', {
+    status: 'rejected',
+    itemName: 'Safety helmet',
+    size: 'M',
+    availableQty: 0,
+    requestedQty: 1,
+  });
+}

@@ -85,7 +85,7 @@ describe('with a movement of that employee still queued', () => {
       accuracyM: 5,
       timestamp: Date.now(),
     });
-    await terminal.services.location.prepare();
+    await terminal.services.location.refreshFix();
     movementId = await terminal.issue({photoCount: 1});
     await deleteOnServer([terminal.employee]);
   });

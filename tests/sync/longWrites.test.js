@@ -1,8 +1,9 @@
 import {createHeadlessPlatform} from '../../dev/testing/createHeadlessPlatform';
 import {IDLE_TIMEOUT_MS} from '../../src/domain/idleTime';
 import {buildEmployee} from '../support/builders';
+import {installFakeClock} from '../support/clock';
 import {buildSnapshotPage} from '../support/defaultRoutes';
-import {installFakeClock, startTerminal} from '../support/startTerminal';
+import {startTerminal} from '../support/startTerminal';
 
 let terminal;
 let execute;

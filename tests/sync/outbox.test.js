@@ -1,21 +1,16 @@
 import {selectDeviceStatus} from '../../src/store/deviceSlice';
+import {installFakeClock, waitUntil} from '../support/clock';
 import {
   failConnection,
   neverReply,
+  rejectAsOutOfStock,
   replyWithCaptivePortal,
   replyWithError,
 } from '../support/replies';
 import {bindDevice} from '../support/startServices';
-import {
-  installFakeClock,
-  startTerminal,
-  waitUntil,
-} from '../support/startTerminal';
+import {startTerminal} from '../support/startTerminal';
 
 const POST_MOVEMENT = 'POST /movements';
-
-const rejectAsOutOfStock = () =>
-  replyWithError(409, 'out_of_stock', {status: 'rejected', availableQty: 0});
 
 let terminal;
 

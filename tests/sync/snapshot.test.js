@@ -3,13 +3,10 @@ import {
   selectHasSnapshot,
 } from '../../src/store/deviceSlice';
 import {buildAssignment, buildEmployee} from '../support/builders';
+import {installFakeClock, waitUntil} from '../support/clock';
 import {buildSnapshotPage} from '../support/defaultRoutes';
 import {failConnection} from '../support/replies';
-import {
-  installFakeClock,
-  startTerminal,
-  waitUntil,
-} from '../support/startTerminal';
+import {startTerminal} from '../support/startTerminal';
 
 const GET_SNAPSHOT = 'GET /snapshot';
 
@@ -97,16 +94,14 @@ describe('when the second page of a pass fails', () => {
 });
 
 test('a sent movement stays in the overlay until the snapshot reports it', async () => {
-  await terminal.issue({qty: 2});
-  await terminal.waitUntilIdle();
+  await terminal.issueAndSync({qty: 2});
 
   expect(await terminal.getStockQty()).toBe(4);
 });
 
 test('a movement whose reply was lost counts once', async () => {
   terminal.server.on('POST /movements', failConnection);
-  const id = await terminal.issue({qty: 2});
-  await terminal.waitUntilIdle();
+  const id = await terminal.issueAndSync({qty: 2});
 
   data.stock[0].qty = 4;
   data.movementStatuses = [{id, status: 'applied'}];
@@ -122,8 +117,7 @@ test.each([
 ])(
   'an issue of 2 from 6 that is %s shows a stock of %i',
   async (status, expectedQty) => {
-    const id = await terminal.issue({qty: 2});
-    await terminal.waitUntilIdle();
+    const id = await terminal.issueAndSync({qty: 2});
 
     data.movementStatuses = [{id, status, rejectionCode: 'employee_inactive'}];
     await pullChanges();
@@ -133,8 +127,7 @@ test.each([
 );
 
 test('a movement that a restored server has lost is sent again', async () => {
-  const id = await terminal.issue();
-  await terminal.waitUntilIdle();
+  const id = await terminal.issueAndSync();
 
   data.movements = [];
   const restoreRoute = terminal.server.on(GET_SNAPSHOT, () => {

@@ -1,6 +1,7 @@
 import {buildEmployee, buildIssueInput} from '../support/builders';
+import {installFakeClock} from '../support/clock';
 import {failConnection, replyWithError} from '../support/replies';
-import {installFakeClock, startTerminal} from '../support/startTerminal';
+import {startTerminal} from '../support/startTerminal';
 
 const POST_MOVEMENT = 'POST /movements';
 const LONGEST_RETRY_DELAY_MS = 600_000;

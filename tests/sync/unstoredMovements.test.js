@@ -1,12 +1,10 @@
 import {getSignaturePath} from '../../src/domain/mediaPaths';
-import {replyWithError} from '../support/replies';
+import {rejectAsOutOfStock, replyWithError} from '../support/replies';
 import {startTerminal} from '../support/startTerminal';
 
 const POST_MOVEMENT = 'POST /movements';
 
 const refuseAsMalformed = () => replyWithError(422, 'validation_failed');
-const rejectAsOutOfStock = () =>
-  replyWithError(409, 'out_of_stock', {status: 'rejected'});
 
 let terminal;
 

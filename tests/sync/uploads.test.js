@@ -1,14 +1,11 @@
+import {installFakeClock, waitUntil} from '../support/clock';
 import {
   failConnection,
   neverReply,
   replyWithCaptivePortal,
   replyWithError,
 } from '../support/replies';
-import {
-  installFakeClock,
-  startTerminal,
-  waitUntil,
-} from '../support/startTerminal';
+import {startTerminal} from '../support/startTerminal';
 
 const PUT_MEDIA = 'PUT /movements/{id}/media/{mediaId}';
 
@@ -18,12 +15,6 @@ beforeEach(async () => {
   installFakeClock();
   terminal = await startTerminal();
 });
-
-async function issueAndWait(options) {
-  const movementId = await terminal.issue(options);
-  await terminal.waitUntilIdle();
-  return movementId;
-}
 
 const listMediaDirectories = () => terminal.platform.files.list('movements');
 
@@ -97,7 +88,7 @@ test('the media of a movement stored as rejected is uploaded', async () => {
     replyWithError(409, 'out_of_stock', {status: 'rejected'}),
   );
 
-  await issueAndWait({photoCount: 1});
+  await terminal.issueAndSync({photoCount: 1});
 
   expect(terminal.server.data.mediaIds.size).toBe(2);
 });
@@ -107,14 +98,14 @@ test('the media of a movement that the server did not store stays on the device'
     replyWithError(409, 'movement_id_conflict'),
   );
 
-  const movementId = await issueAndWait();
+  const movementId = await terminal.issueAndSync();
 
   expect(terminal.countRequests(PUT_MEDIA)).toBe(0);
   expect(await listMediaDirectories()).toEqual([movementId]);
 });
 
 test('local media is deleted once the movement is sent', async () => {
-  await issueAndWait({photoCount: 1});
+  await terminal.issueAndSync({photoCount: 1});
 
   expect(await listMediaDirectories()).toEqual([]);
 });
@@ -125,23 +116,32 @@ test.each([
 ])('%s is not taken as proof of an upload', async (_, handler) => {
   terminal.server.on(PUT_MEDIA, handler);
 
-  const movementId = await issueAndWait();
+  const movementId = await terminal.issueAndSync();
 
   expect(await listMediaDirectories()).toEqual([movementId]);
 });
 
-test('a refused file fails the movement until Retry succeeds', async () => {
-  const restoreRoute = terminal.server.on(PUT_MEDIA, () =>
-    replyWithError(404, 'not_found'),
-  );
-  const movementId = await issueAndWait();
-  expect(await terminal.getSyncState(movementId)).toBe('failed');
-  restoreRoute();
+describe('with a file that the server refused', () => {
+  let movementId;
 
-  await terminal.services.movements.retry(movementId);
-  await terminal.waitUntilIdle();
+  beforeEach(async () => {
+    const restoreRoute = terminal.server.on(PUT_MEDIA, () =>
+      replyWithError(404, 'not_found'),
+    );
+    movementId = await terminal.issueAndSync();
+    restoreRoute();
+  });
 
-  expect(await terminal.getSyncState(movementId)).toBe('sent');
+  test('the movement is failed', async () => {
+    expect(await terminal.getSyncState(movementId)).toBe('failed');
+  });
+
+  test('Retry uploads the file again', async () => {
+    await terminal.services.movements.retry(movementId);
+    await terminal.waitUntilIdle();
+
+    expect(await terminal.getSyncState(movementId)).toBe('sent');
+  });
 });
 
 test('a file that is missing from the disk is reported, not retried forever', async () => {
@@ -168,7 +168,7 @@ test('start-up deletes only the media that belongs to no movement or draft', asy
 
 test('media is uploaded when only the snapshot reports that the movement was stored', async () => {
   terminal.server.on('POST /movements', failConnection);
-  const id = await issueAndWait();
+  const id = await terminal.issueAndSync();
 
   terminal.server.data.movementStatuses = [{id, status: 'applied'}];
   terminal.server.publishChange('movements');

@@ -5,11 +5,10 @@ import {
   Banner,
   ChipGroup,
   DateRangeFilter,
-  ListScreen,
-  TwoPane,
+  ListDetailScreen,
+  MovementRow,
   useDetailSelection,
 } from '../../../components';
-import {MovementRow} from '../../../components/cards/MovementRow';
 import {
   createDefaultPeriod,
   resolvePeriod,
@@ -74,8 +73,8 @@ export function HistoryScreen() {
         message: t('empty.message'),
       };
 
-  const list = (
-    <ListScreen
+  return (
+    <ListDetailScreen
       title={t('title')}
       headerAction={
         !onlyFailed && <DateRangeFilter value={range} onChange={setRange} />
@@ -101,20 +100,10 @@ export function HistoryScreen() {
       query={syncingQuery}
       empty={empty}
       getSectionTitle={movement => format.formatDay(movement.handedOverAt)}
-      renderRow={movement => (
-        <MovementRow
-          movement={movement}
-          selected={movement.id === selection.selectedId}
-          onPress={() => selection.openDetail(movement.id)}
-        />
+      renderRow={(movement, rowProps) => (
+        <MovementRow movement={movement} {...rowProps} />
       )}
-    />
-  );
-
-  return (
-    <TwoPane
       selection={selection}
-      list={list}
       renderDetail={movementId => <MovementDetail movementId={movementId} />}
       placeholder={{
         icon: 'clipboard-text-outline',
