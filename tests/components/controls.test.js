@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {AccessibilityInfo, Animated} from 'react-native';
 import {
   Button,
@@ -7,7 +7,7 @@ import {
   QuantityStepper,
   SuccessMotion,
 } from '../../src/components';
-import {press, pressButton} from '../support/interactions';
+import {pressButton, pressControl} from '../support/interactions';
 import {renderScreen} from '../support/renderApp';
 
 afterEach(() => jest.clearAllMocks());
@@ -25,7 +25,7 @@ test('a loading button ignores presses', async () => {
   const onPress = jest.fn();
   await renderScreen(<Button label="Save" loading onPress={onPress} />);
 
-  await pressButton('Save');
+  fireEvent.press(screen.getByRole('button', {name: 'Save'}));
 
   expect(onPress).not.toHaveBeenCalled();
 });
@@ -82,7 +82,7 @@ describe('DateRangeFilter', () => {
   test('applies a preset with one press', async () => {
     const onChange = await openFilter();
 
-    await press('radio', 'All time');
+    await pressControl('radio', 'All time');
 
     expect(onChange).toHaveBeenCalledWith({from: null, to: null});
   });

@@ -13,7 +13,7 @@ import {
   SwitchField,
   TextField,
 } from '../../src/components';
-import {enterText, press, pressButton} from '../support/interactions';
+import {enterText, pressButton, pressControl} from '../support/interactions';
 import {renderScreen} from '../support/renderApp';
 
 const Stack = createNativeStackNavigator();
@@ -141,7 +141,7 @@ describe('fields', () => {
       false,
     );
 
-    await press('switch', 'Active');
+    await pressControl('switch', 'Active');
 
     expect(await submitValue()).toBe(true);
   });
@@ -159,7 +159,7 @@ describe('fields', () => {
     await pressButton('City: Choose');
     await enterText('Search', 'SAO');
     expect(screen.getAllByRole('radio')).toHaveLength(1);
-    await press('radio', 'São Paulo');
+    await pressControl('radio', 'São Paulo');
 
     expect(await submitValue()).toBe('São Paulo');
   });

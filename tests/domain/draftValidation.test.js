@@ -10,13 +10,13 @@ import {
 import {
   buildDraft,
   buildEquipment,
-  buildHeld,
+  buildHeldAssignment,
   buildOutLine,
   GLOVES,
   HELMET,
 } from '../support/equipment';
 
-const HELD_HELMET = buildHeld(HELMET);
+const HELD_HELMET = buildHeldAssignment(HELMET);
 const WITH_HELMET = buildEquipment({assignments: [HELD_HELMET]});
 const SIGNATURE = {base64: 'AAAA', pointCount: 20};
 
@@ -217,7 +217,9 @@ describe('the review', () => {
 });
 
 describe('notes', () => {
-  const recentHelmet = buildHeld(HELMET, {issuedAt: '2027-01-09T06:00:00Z'});
+  const recentHelmet = buildHeldAssignment(HELMET, {
+    issuedAt: '2027-01-09T06:00:00Z',
+  });
 
   test('an expired certificate gives a note and does not block', () => {
     const equipment = buildEquipment({

@@ -1,6 +1,11 @@
 import {getDueAt} from '../../src/domain/calendarDays';
 import {getDueStatus, getElapsedShare} from '../../src/domain/dueStatus';
-import {buildHeld, CALENDAR, GLOVES, PAST_DUE} from '../support/equipment';
+import {
+  buildHeldAssignment,
+  CALENDAR,
+  GLOVES,
+  PAST_DUE,
+} from '../support/equipment';
 
 describe('getDueStatus', () => {
   test.each([
@@ -27,7 +32,9 @@ describe('getDueStatus', () => {
 
 describe('getElapsedShare', () => {
   test('is the elapsed days divided by the lifespan', () => {
-    expect(getElapsedShare(buildHeld(GLOVES), CALENDAR)).toBeCloseTo(2 / 3);
+    expect(getElapsedShare(buildHeldAssignment(GLOVES), CALENDAR)).toBeCloseTo(
+      2 / 3,
+    );
   });
 
   test('stays at 1 after the due date', () => {

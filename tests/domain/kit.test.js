@@ -9,7 +9,7 @@ import {
 } from '../../src/domain/kit';
 import {
   buildEquipment,
-  buildHeld,
+  buildHeldAssignment,
   CALENDAR,
   GLOVES,
   HELMET,
@@ -23,7 +23,7 @@ describe('listKitGaps', () => {
   test('a required item is missing by the quantity that is not held', () => {
     const equipment = buildEquipment({
       requirements: TWO_GLOVES,
-      assignments: [buildHeld(GLOVES)],
+      assignments: [buildHeldAssignment(GLOVES)],
     });
 
     expect(listKitGaps(equipment)).toEqual([
@@ -33,8 +33,8 @@ describe('listKitGaps', () => {
 
   test('assignments in different sizes add up', () => {
     const assignments = [
-      buildHeld(GLOVES, {size: 'S'}),
-      buildHeld(GLOVES, {size: 'L'}),
+      buildHeldAssignment(GLOVES, {size: 'S'}),
+      buildHeldAssignment(GLOVES, {size: 'L'}),
     ];
 
     expect(
@@ -43,7 +43,7 @@ describe('listKitGaps', () => {
   });
 
   test('an overdue required consumable is replaced', () => {
-    const assignments = [buildHeld(GLOVES, {...PAST_DUE, qty: 2})];
+    const assignments = [buildHeldAssignment(GLOVES, {...PAST_DUE, qty: 2})];
 
     expect(
       listKitGaps(buildEquipment({requirements: TWO_GLOVES, assignments})),
@@ -52,12 +52,14 @@ describe('listKitGaps', () => {
 
   test('a past-due consumable that is not required is not replaced', () => {
     expect(
-      listKitGaps(buildEquipment({assignments: [buildHeld(GLOVES, PAST_DUE)]})),
+      listKitGaps(
+        buildEquipment({assignments: [buildHeldAssignment(GLOVES, PAST_DUE)]}),
+      ),
     ).toEqual([]);
   });
 
   test('an overdue returnable item is left for an exchange', () => {
-    const assignments = [buildHeld(HELMET, PAST_DUE)];
+    const assignments = [buildHeldAssignment(HELMET, PAST_DUE)];
 
     expect(
       listKitGaps(buildEquipment({requirements: ONE_HELMET, assignments})),
@@ -83,7 +85,7 @@ describe('listKitGaps', () => {
 
 describe('isFullyEquipped', () => {
   test('is true when every requirement is held and in date', () => {
-    const assignments = [buildHeld(HELMET)];
+    const assignments = [buildHeldAssignment(HELMET)];
 
     expect(
       isFullyEquipped(buildEquipment({requirements: ONE_HELMET, assignments})),
@@ -91,7 +93,7 @@ describe('isFullyEquipped', () => {
   });
 
   test('is false when a required item is overdue', () => {
-    const assignments = [buildHeld(HELMET, PAST_DUE)];
+    const assignments = [buildHeldAssignment(HELMET, PAST_DUE)];
 
     expect(
       isFullyEquipped(buildEquipment({requirements: ONE_HELMET, assignments})),
@@ -111,31 +113,34 @@ describe('getAssignmentStatus', () => {
   ])('a past-due %s is %s', (_, expectedStatus, item, requirements) => {
     const equipment = buildEquipment({requirements});
 
-    expect(getAssignmentStatus(equipment, buildHeld(item, PAST_DUE))).toBe(
-      expectedStatus,
-    );
+    expect(
+      getAssignmentStatus(equipment, buildHeldAssignment(item, PAST_DUE)),
+    ).toBe(expectedStatus);
   });
 });
 
 describe('canExchangeInOneTap', () => {
   test('is true for an overdue returnable item', () => {
     expect(
-      canExchangeInOneTap(buildEquipment(), buildHeld(HELMET, PAST_DUE)),
+      canExchangeInOneTap(
+        buildEquipment(),
+        buildHeldAssignment(HELMET, PAST_DUE),
+      ),
     ).toBe(true);
   });
 
   test.each([
-    ['an item in date', {}, buildHeld(HELMET)],
-    ['a consumable', {}, buildHeld(GLOVES, PAST_DUE)],
+    ['an item in date', {}, buildHeldAssignment(HELMET)],
+    ['a consumable', {}, buildHeldAssignment(GLOVES, PAST_DUE)],
     [
       'an inactive item',
       {items: [{...HELMET, active: false}]},
-      buildHeld(HELMET, PAST_DUE),
+      buildHeldAssignment(HELMET, PAST_DUE),
     ],
     [
       'an inactive employee',
       {employee: {active: false}},
-      buildHeld(HELMET, PAST_DUE),
+      buildHeldAssignment(HELMET, PAST_DUE),
     ],
   ])('is false for %s', (_, fields, assignment) => {
     expect(canExchangeInOneTap(buildEquipment(fields), assignment)).toBe(false);
@@ -157,7 +162,9 @@ describe('getDefaultSize', () => {
 });
 
 describe('findEarlyReissue', () => {
-  const recent = buildHeld(GLOVES, {issuedAt: '2027-01-08T06:00:00Z'});
+  const recent = buildHeldAssignment(GLOVES, {
+    issuedAt: '2027-01-08T06:00:00Z',
+  });
 
   test('finds an assignment in the first half of its lifespan', () => {
     expect(
@@ -166,7 +173,9 @@ describe('findEarlyReissue', () => {
   });
 
   test('ignores an assignment in the second half of its lifespan', () => {
-    const equipment = buildEquipment({assignments: [buildHeld(GLOVES)]});
+    const equipment = buildEquipment({
+      assignments: [buildHeldAssignment(GLOVES)],
+    });
 
     expect(findEarlyReissue(equipment, GLOVES)).toBeUndefined();
   });

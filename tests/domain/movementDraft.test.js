@@ -11,7 +11,7 @@ import {
 import {
   buildDraft,
   buildEquipment,
-  buildHeld,
+  buildHeldAssignment,
   buildOutLine,
   GLOVES,
   HELMET,
@@ -36,17 +36,19 @@ test('the kit has the required quantities in the sizes last taken', () => {
 });
 
 test("a return defaults to the assignment's whole quantity, in good condition", () => {
-  expect(createReturnLine(buildHeld(GLOVES, {qty: 3}))).toMatchObject({
-    direction: 'in',
-    assignmentId: 'held-gloves',
-    qty: 3,
-    condition: 'good',
-  });
+  expect(createReturnLine(buildHeldAssignment(GLOVES, {qty: 3}))).toMatchObject(
+    {
+      direction: 'in',
+      assignmentId: 'held-gloves',
+      qty: 3,
+      condition: 'good',
+    },
+  );
 });
 
 describe('an exchange', () => {
   test('proposes the same item, size and quantity', () => {
-    const assignment = buildHeld(GLOVES, {size: 'L', qty: 2});
+    const assignment = buildHeldAssignment(GLOVES, {size: 'L', qty: 2});
 
     expect(createExchangeLines(buildEquipment(), assignment)).toMatchObject([
       {direction: 'in', itemId: 'gloves', size: 'L', qty: 2},
@@ -57,7 +59,7 @@ describe('an exchange', () => {
   test('of an overdue item has the reason expired', () => {
     const [inLine] = createExchangeLines(
       buildEquipment(),
-      buildHeld(HELMET, PAST_DUE),
+      buildHeldAssignment(HELMET, PAST_DUE),
     );
 
     expect(inLine.reason).toBe('expired');
@@ -66,15 +68,15 @@ describe('an exchange', () => {
   test('of an inactive item proposes no replacement', () => {
     const equipment = buildEquipment({items: [{...HELMET, active: false}]});
 
-    expect(createExchangeLines(equipment, buildHeld(HELMET))).toMatchObject([
-      {direction: 'in'},
-    ]);
+    expect(
+      createExchangeLines(equipment, buildHeldAssignment(HELMET)),
+    ).toMatchObject([{direction: 'in'}]);
   });
 
   test('does not propose a size that has left the catalog', () => {
     const [, outLine] = createExchangeLines(
       buildEquipment(),
-      buildHeld(GLOVES, {size: 'XXL'}),
+      buildHeldAssignment(GLOVES, {size: 'XXL'}),
     );
 
     expect(outLine.size).toBeNull();
@@ -83,7 +85,7 @@ describe('an exchange', () => {
   test('keeps both quantities equal', () => {
     const lines = createExchangeLines(
       buildEquipment(),
-      buildHeld(GLOVES, {qty: 3}),
+      buildHeldAssignment(GLOVES, {qty: 3}),
     );
 
     expect(setExchangeQty(lines, 2).map(line => line.qty)).toEqual([2, 2]);
@@ -104,7 +106,7 @@ test.each([
 });
 
 test('only an out line gets a due date', () => {
-  const lines = [createReturnLine(buildHeld(GLOVES)), buildOutLine()];
+  const lines = [createReturnLine(buildHeldAssignment(GLOVES)), buildOutLine()];
   const handover = {
     items: [GLOVES],
     handedOverAt: '2027-01-10T06:42:00Z',

@@ -1,7 +1,12 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {createTestPlatform} from '../../dev/testing/createTestPlatform';
 import {buildPoint} from '../support/builders';
-import {enterText, press, pressButton} from '../support/interactions';
+import {
+  enterText,
+  pressButton,
+  pressControl,
+  scanCode,
+} from '../support/interactions';
 import {renderApp} from '../support/renderApp';
 import {replyWithError} from '../support/replies';
 import {startTerminal} from '../support/startTerminal';
@@ -24,17 +29,11 @@ async function changeDevice({server, services}, changes) {
   await act(() => services.sync.syncNow());
 }
 
-async function scanCode(text) {
-  await pressButton('Scan point QR code');
-  const scanner = await screen.findByTestId('code-scanner');
-  await act(async () => fireEvent(scanner, 'code', text));
-}
-
 describe('Point Binding', () => {
   test('requests approval for the chosen point', async () => {
     const {server} = await renderUnboundApp();
 
-    await press('radio', /Field Truck 3/);
+    await pressControl('radio', /Field Truck 3/);
     await pressButton('Request approval');
 
     expect(await screen.findByText('Waiting for approval')).toBeVisible();
@@ -43,7 +42,7 @@ describe('Point Binding', () => {
 
   test('does not request a point that the search has hidden', async () => {
     await renderUnboundApp();
-    await press('radio', /Field Truck 3/);
+    await pressControl('radio', /Field Truck 3/);
 
     await enterText('Search by name or code', 'north');
 
@@ -53,7 +52,7 @@ describe('Point Binding', () => {
   test('requests approval for a scanned point', async () => {
     const {server} = await renderUnboundApp();
 
-    await scanCode('kitpoint:point:FT-03');
+    await scanCode('Scan point QR code', 'kitpoint:point:FT-03');
 
     expect(await screen.findByText('Waiting for approval')).toBeVisible();
     expect(server.data.device.pointId).toBe(truck.id);
@@ -62,7 +61,7 @@ describe('Point Binding', () => {
   test('reports a QR code that is not a point’s', async () => {
     await renderUnboundApp();
 
-    await scanCode('https://example.com');
+    await scanCode('Scan point QR code', 'https://example.com');
 
     expect(
       await screen.findByText(/doesn’t belong to an open point/),
@@ -75,7 +74,7 @@ describe('Point Binding', () => {
       replyWithError(409, 'point_inactive'),
     );
 
-    await press('radio', /Field Truck 3/);
+    await pressControl('radio', /Field Truck 3/);
     await pressButton('Request approval');
 
     expect(await screen.findByText('This point is closed.')).toBeVisible();
@@ -129,7 +128,7 @@ describe('a pending device', () => {
     await renderApp({deviceStatus: 'pending', data: {points: [store, truck]}});
 
     await pressButton('Choose another point');
-    await press('radio', /Field Truck 3/);
+    await pressControl('radio', /Field Truck 3/);
     await pressButton('Request approval');
 
     expect(

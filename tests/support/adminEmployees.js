@@ -2,7 +2,7 @@ import {openAdminTile, serveRecords} from './adminMenu';
 import {buildEmployee} from './builders';
 import {replyWithImage} from './images';
 import {pressButton} from './interactions';
-import {buildPage} from './inventory';
+import {buildPage} from './replies';
 
 export const ENROLLED = {hasFace: true, faceConsentAt: '2026-12-04T09:00:00Z'};
 

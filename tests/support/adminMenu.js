@@ -1,6 +1,7 @@
 import {createTestPlatform} from '../../dev/testing/createTestPlatform';
-import {press, pressButton} from './interactions';
+import {pressButton, pressControl} from './interactions';
 import {renderApp} from './renderApp';
+import {buildPage} from './replies';
 import {startServices} from './startServices';
 
 export const SITE_COUNTS = {
@@ -35,7 +36,7 @@ export async function openAdminMenu(handlers, options) {
     app.server.on(route, handler);
   }
   await renderApp({app, ...options});
-  await press('tab', 'Admin');
+  await pressControl('tab', 'Admin');
   return app;
 }
 
@@ -53,10 +54,7 @@ export function serveRecords(resource, records) {
     return recordsById.get(id);
   }
   return {
-    [`GET /${resource}`]: () => ({
-      items: [...recordsById.values()],
-      nextCursor: null,
-    }),
+    [`GET /${resource}`]: () => buildPage([...recordsById.values()]),
     [`GET /${resource}/{id}`]: ({params, next}) =>
       recordsById.get(params.id) ?? next(),
     [`POST /${resource}`]: ({body}) => storeRecord('created', body),

@@ -31,7 +31,7 @@ export const PAST_DUE = {
 };
 
 /** An assignment that is in date, with two thirds of its lifespan elapsed. */
-export function buildHeld(item, fields) {
+export function buildHeldAssignment(item, fields) {
   return {
     id: `held-${item.id}`,
     itemId: item.id,

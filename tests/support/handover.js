@@ -1,4 +1,4 @@
-import {act, configure, fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {
   buildAssignment,
   buildEmployee,
@@ -6,12 +6,9 @@ import {
   buildRequirement,
   buildStock,
 } from './builders';
+import {DAY_MS} from './clock';
+import {pressButton} from './interactions';
 import {renderApp} from './renderApp';
-
-// Each screen waits for SQLite, which can exceed the default timeout on a busy host.
-configure({asyncUtilTimeout: 10_000});
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 export const marta = buildEmployee();
 export const helmet = buildItem();
@@ -39,7 +36,7 @@ export function buildRequirements(...items) {
 }
 
 /** Renders Home at a point that has 6 gloves and 6 helmets in each size. */
-export function renderCounter(data, options) {
+export function renderHome(data, options) {
   return renderApp({
     ...options,
     data: {
@@ -54,24 +51,16 @@ export function renderCounter(data, options) {
   });
 }
 
-export async function press(name, role = 'button') {
-  const element = await screen.findByRole(role, {name, disabled: false});
-  // Like a real press, it does not wait for an async handler to finish.
-  await act(async () => {
-    fireEvent.press(element);
-  });
-}
-
 export function getButton(name) {
   return screen.getByRole('button', {name});
 }
 
-/** Renders the counter and opens Marta's Employee PPE by manual search. */
+/** Renders Home and opens Marta's Employee PPE by manual search. */
 export async function openEquipment(data) {
-  const app = await renderCounter(data);
-  await press('Identify employee');
-  await press('No face on file?');
-  await press(/Marta Silva/);
+  const app = await renderHome(data);
+  await pressButton('Identify employee');
+  await pressButton('No face on file?');
+  await pressButton(/Marta Silva/);
   await screen.findByText('Found by search');
   return app;
 }
@@ -79,15 +68,15 @@ export async function openEquipment(data) {
 /** Opens an issue with one line of gloves, on the Items step. */
 export async function openIssue(data) {
   const app = await openEquipment(data);
-  await press('Issue');
-  await press(/Cut gloves/);
+  await pressButton('Issue');
+  await pressButton(/Cut gloves/);
   return app;
 }
 
 /** Goes from a filled Items step to the Signature step, with no photo. */
 export async function goToSignature() {
-  await press('Next');
-  await press('Next');
+  await pressButton('Next');
+  await pressButton('Next');
 }
 
 export function drawStroke(pointCount = 20) {
@@ -97,7 +86,7 @@ export function drawStroke(pointCount = 20) {
 export async function goToReview() {
   await goToSignature();
   drawStroke();
-  await press('Accept');
+  await pressButton('Accept');
 }
 
 export function expectStep(name) {
@@ -106,7 +95,7 @@ export function expectStep(name) {
 
 /** Confirms on the Review step and returns the body that the server received. */
 export async function confirmMovement({services, server}) {
-  await press('Confirm');
+  await pressButton('Confirm');
   await screen.findByText(/^Equipment (issued|returned|exchanged)$/);
   await act(() => services.sync.waitUntilIdle());
   return server.data.movements.at(-1);

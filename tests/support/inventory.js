@@ -7,10 +7,6 @@ import {startServices} from './startServices';
 
 const Stack = createNativeStackNavigator();
 
-export function buildPage(items) {
-  return {items, nextCursor: null};
-}
-
 export function buildStockLevel(overrides) {
   return {
     pointId: 'point-1',

@@ -1,11 +1,12 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {act, render} from '@testing-library/react-native';
+import {act, configure, render} from '@testing-library/react-native';
 import {Dimensions} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {createTestPlatform} from '../../dev/testing/createTestPlatform';
 import {AppProviders} from '../../src/AppProviders';
 import {AppContent} from '../../src/navigation/AppContent';
+import {installFakeClock} from './clock';
 import {startServices} from './startServices';
 
 export const PHONE = {width: 390, height: 844, scale: 2, fontScale: 1};
@@ -15,11 +16,12 @@ const INSETS = {top: 47, right: 0, bottom: 34, left: 0};
 
 const Stack = createNativeStackNavigator();
 
-// The real services, queries and animations update the screens from timers, at moments that no
-// act() call can enclose. Testing Library turns the flag on again inside its own calls.
-beforeAll(() => {
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-});
+// Animations, lists and queries update from timers. A fake timer fires only while Testing Library
+// waits, so no update falls outside act().
+beforeEach(() => installFakeClock());
+
+// This is fake time: each 50 ms is one turn of the event loop for SQLite and the fake server.
+configure({asyncUtilTimeout: 10_000});
 
 export function resizeWindow(window) {
   act(() => Dimensions.set({window, screen: window}));

@@ -5,7 +5,7 @@ import {
   serveRecords,
 } from '../../support/adminMenu';
 import {buildItem} from '../../support/builders';
-import {enterText, press, pressButton} from '../../support/interactions';
+import {enterText, pressButton, pressControl} from '../../support/interactions';
 import {TABLET} from '../../support/renderApp';
 import {replyWithError} from '../../support/replies';
 
@@ -120,7 +120,7 @@ test('an expired certificate is marked in the list', async () => {
 test('the Inactive filter is applied by the server', async () => {
   const {server} = await openCatalog([buildItem()]);
 
-  await press('radio', 'Inactive');
+  await pressControl('radio', 'Inactive');
 
   expect(server.getRequests('GET /catalog').at(-1).query.active).toBe('false');
 });

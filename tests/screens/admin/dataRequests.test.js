@@ -1,9 +1,8 @@
 import {screen} from '@testing-library/react-native';
 import {buildAdminEmployee} from '../../support/adminEmployees';
 import {getRequestBodies, openAdminTile} from '../../support/adminMenu';
-import {press, pressButton} from '../../support/interactions';
-import {buildPage} from '../../support/inventory';
-import {failConnection} from '../../support/replies';
+import {pressButton, pressControl} from '../../support/interactions';
+import {buildPage, failConnection} from '../../support/replies';
 
 const ERASE_ROUTE = 'DELETE /employees/{id}';
 const MARTA = buildAdminEmployee();
@@ -30,7 +29,7 @@ test('a request is recorded for the chosen employee', async () => {
 
   await pressButton('Record a request');
   await pressButton(/^Employee:/);
-  await press('radio', /Marta Silva/);
+  await pressControl('radio', /Marta Silva/);
   await pressButton('Record request');
 
   expect(getRequestBodies(server, 'POST /deletion-requests')).toEqual([

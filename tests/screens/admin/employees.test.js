@@ -7,10 +7,10 @@ import {
 } from '../../support/adminEmployees';
 import {getRequestBodies} from '../../support/adminMenu';
 import {buildAssignment, buildItem} from '../../support/builders';
-import {enterText, press, pressButton} from '../../support/interactions';
-import {buildPage, buildServerMovement} from '../../support/inventory';
+import {enterText, pressButton, pressControl} from '../../support/interactions';
+import {buildServerMovement} from '../../support/inventory';
 import {TABLET} from '../../support/renderApp';
-import {replyWithError} from '../../support/replies';
+import {buildPage, replyWithError} from '../../support/replies';
 
 const MARTA = buildAdminEmployee();
 
@@ -45,7 +45,7 @@ describe('the list', () => {
   test('asks the server for active employees without a face', async () => {
     const {server} = await openEmployeeList([MARTA]);
 
-    await press('radio', 'Not enrolled');
+    await pressControl('radio', 'Not enrolled');
 
     await waitFor(() =>
       expect(server.getRequests('GET /employees').at(-1).query).toMatchObject({

@@ -1,17 +1,17 @@
 import {screen} from '@testing-library/react-native';
 import {EquipmentRecordButton} from '../../../src/components/buttons/EquipmentRecordButton';
 import {openAdminTile} from '../../support/adminMenu';
-import {press, pressButton} from '../../support/interactions';
-import {buildPage} from '../../support/inventory';
+import {pressButton, pressControl} from '../../support/interactions';
 import {renderScreen} from '../../support/renderApp';
+import {buildPage} from '../../support/replies';
 import {stubDownloads} from '../../support/reports';
 
 test('the chosen export is shared in the chosen format', async () => {
   const {platform} = await openAdminTile('Export');
   stubDownloads(platform);
 
-  await press('radio', /^Stock/);
-  await press('radio', /^CSV/);
+  await pressControl('radio', /^Stock/);
+  await pressControl('radio', /^CSV/);
   await pressButton('Share file');
 
   expect(platform.share.shareFile).toHaveBeenCalledWith({
@@ -27,11 +27,11 @@ test('an export takes only the filters of its own kind', async () => {
   });
   const listDownloads = stubDownloads(platform);
   await pressButton('Point: All points');
-  await press('radio', 'Dock');
+  await pressControl('radio', 'Dock');
 
-  await press('radio', /^Employees/);
+  await pressControl('radio', /^Employees/);
   await pressButton('Include: All employees');
-  await press('radio', 'Inactive');
+  await pressControl('radio', 'Inactive');
   await pressButton('Share file');
 
   expect(listDownloads()).toEqual([

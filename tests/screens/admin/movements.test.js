@@ -1,15 +1,14 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {buildEmployee} from '../../support/builders';
 import {replyWithImage} from '../../support/images';
-import {enterText, press, pressButton} from '../../support/interactions';
+import {enterText, pressButton, pressControl} from '../../support/interactions';
 import {
-  buildPage,
   buildRejectedMovement,
   buildServerMovement,
   buildStockLevel,
   renderInventoryRoute,
 } from '../../support/inventory';
-import {replyWithError} from '../../support/replies';
+import {buildPage, replyWithError} from '../../support/replies';
 
 const OUT_OF_STOCK_MESSAGE = 'Cut gloves M: out of stock (2 needed, 1 left)';
 
@@ -55,7 +54,7 @@ describe('the list', () => {
     const {server} = await renderList();
 
     await pressButton(/^Type/);
-    await press('radio', 'Return');
+    await pressControl('radio', 'Return');
 
     await expectListQuery(server, {type: 'return'});
   });
@@ -67,7 +66,7 @@ describe('the list', () => {
     });
 
     await pressButton(/^Employee/);
-    await press('radio', /Omar Haddad/);
+    await pressControl('radio', /Omar Haddad/);
 
     await expectListQuery(server, {employeeId: employee.id});
   });

@@ -6,7 +6,7 @@ import {
   serveRecords,
 } from '../../support/adminMenu';
 import {buildOperator} from '../../support/builders';
-import {enterText, press, pressButton} from '../../support/interactions';
+import {enterText, pressButton, pressControl} from '../../support/interactions';
 import {replyWithError} from '../../support/replies';
 
 const dana = buildOperator({name: 'Dana Reyes', role: 'admin'});
@@ -24,7 +24,7 @@ test('a new operator is sent with the chosen role', async () => {
 
   await enterText('Name', 'Omar Haddad');
   await enterText('Email', 'omar@example.com');
-  await press('radio', 'Administrator');
+  await pressControl('radio', 'Administrator');
   await pressButton('Save');
 
   expect(getRequestBodies(server, 'POST /operators')).toEqual([
@@ -32,7 +32,7 @@ test('a new operator is sent with the chosen role', async () => {
   ]);
 });
 
-test('a malformed email is reported in place', async () => {
+test('a malformed email is reported beside its field', async () => {
   await openOperators();
   await pressButton(/Dana Reyes/);
 
@@ -62,7 +62,7 @@ test('an administrator who steps down leaves the admin screens', async () => {
   await pressButton(/^Operators,/);
   await pressButton(/\(you\)/);
 
-  await press('radio', 'Operator');
+  await pressControl('radio', 'Operator');
   server.data.operator = {...server.data.operator, role: 'operator'};
   await pressButton('Save');
 

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {getRequestBodies, openAdminTile} from '../../support/adminMenu';
 import {buildOrganisation} from '../../support/builders';
-import {enterText, press, pressButton} from '../../support/interactions';
+import {enterText, pressButton, pressControl} from '../../support/interactions';
 import {replyWithError} from '../../support/replies';
 
 const organisation = buildOrganisation({
@@ -24,7 +24,7 @@ test('a time zone is picked from the list of the server', async () => {
   const {server} = await openOrganisation();
 
   await pressButton(/^Time zone/);
-  await press('radio', 'America/Sao Paulo');
+  await pressControl('radio', 'America/Sao Paulo');
   await pressButton('Save');
 
   expect(getRequestBodies(server, 'PATCH /organisation')).toEqual([

@@ -1,9 +1,8 @@
 import {screen} from '@testing-library/react-native';
 import {getRequestBodies, openAdminTile} from '../../support/adminMenu';
 import {buildItem} from '../../support/builders';
-import {enterText, press, pressButton} from '../../support/interactions';
-import {buildPage} from '../../support/inventory';
-import {replyWithError} from '../../support/replies';
+import {enterText, pressButton, pressControl} from '../../support/interactions';
+import {buildPage, replyWithError} from '../../support/replies';
 
 const HELMET = buildItem({id: 'helmet', name: 'Helmet'});
 const GLOVES = buildItem({id: 'gloves', name: 'Gloves'});
@@ -34,7 +33,7 @@ async function openWelding(handlers) {
 
 async function addGloves() {
   await pressButton('Add item');
-  await press('radio', /Gloves/);
+  await pressControl('radio', /Gloves/);
 }
 
 test('an added item is saved with the others and its quantity', async () => {

@@ -1,6 +1,7 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {buildEmployee} from '../../support/builders';
-import {press, renderCounter, setOnline} from '../../support/handover';
+import {renderHome, setOnline} from '../../support/handover';
+import {pressButton, scanCode} from '../../support/interactions';
 
 const employees = [
   buildEmployee({name: 'José Araújo', badgeNo: '00420'}),
@@ -8,16 +9,16 @@ const employees = [
 ];
 
 async function openFullSearch() {
-  const app = await renderCounter({employees});
+  const app = await renderHome({employees});
   await setOnline(app, false);
-  await press('Identify employee');
+  await pressButton('Identify employee');
   await screen.findByText('Lena Fischer');
 }
 
 async function openSearchWithoutFace() {
-  const app = await renderCounter({employees});
-  await press('Identify employee');
-  await press('No face on file?');
+  const app = await renderHome({employees});
+  await pressButton('Identify employee');
+  await pressButton('No face on file?');
   await screen.findByText('José Araújo');
   return app;
 }
@@ -28,12 +29,6 @@ function submitText(text) {
       nativeEvent: {text},
     }),
   );
-}
-
-async function scanCode(text) {
-  await press('Scan badge');
-  const scanner = await screen.findByTestId('code-scanner');
-  await act(async () => fireEvent(scanner, 'code', text));
 }
 
 async function expectEquipmentOf(name) {
@@ -66,7 +61,7 @@ test.each([
 test('a scanned badge opens its employee', async () => {
   await openFullSearch();
 
-  await scanCode('00420');
+  await scanCode('Scan badge', '00420');
 
   await expectEquipmentOf('José Araújo');
 });
@@ -74,7 +69,7 @@ test('a scanned badge opens its employee', async () => {
 test('an unknown scanned badge is named in a notice', async () => {
   await openFullSearch();
 
-  await scanCode('99999');
+  await scanCode('Scan badge', '99999');
 
   expect(await screen.findByText('Nobody has badge 99999.')).toBeOnTheScreen();
 });

@@ -5,11 +5,11 @@ import {
   getButton,
   goToReview,
   marta,
-  press,
-  renderCounter,
+  renderHome,
   setOnline,
   syncServerData,
 } from '../../support/handover';
+import {pressButton} from '../../support/interactions';
 import {failConnection, replyWithError} from '../../support/replies';
 import {mockAppState} from '../../support/systemEvents';
 
@@ -33,22 +33,22 @@ function replyWithCandidates(...candidates) {
 }
 
 async function openCapture(matchHandler) {
-  const app = await renderCounter({employees: [marta, omar]});
+  const app = await renderHome({employees: [marta, omar]});
   app.server.on('POST /faces/match', matchHandler);
-  await press('Identify employee');
+  await pressButton('Identify employee');
   return app;
 }
 
 async function openCaptureWithPermission(permissionState) {
-  const app = await renderCounter();
+  const app = await renderHome();
   Object.assign(app.platform.camera, permissionState);
-  await press('Identify employee');
+  await pressButton('Identify employee');
   return app;
 }
 
 async function issueGloves(app) {
-  await press('Issue');
-  await press(/Cut gloves/);
+  await pressButton('Issue');
+  await pressButton(/Cut gloves/);
   await goToReview();
   return confirmMovement(app);
 }
@@ -59,7 +59,7 @@ describe('a match', () => {
   test('shows the name and score, and waits for the operator', async () => {
     await openCapture(replyWithMarta);
 
-    await press('Take photo');
+    await pressButton('Take photo');
 
     expect(await screen.findByText('Match 0.93')).toBeOnTheScreen();
     expect(screen.getByText('Marta Silva')).toBeOnTheScreen();
@@ -69,7 +69,7 @@ describe('a match', () => {
   test('vibrates', async () => {
     const {platform} = await openCapture(replyWithMarta);
 
-    await press('Take photo');
+    await pressButton('Take photo');
     await screen.findByText('Match 0.93');
 
     expect(platform.haptics.notifySuccess).toHaveBeenCalledTimes(1);
@@ -78,8 +78,8 @@ describe('a match', () => {
   test('that is confirmed puts its token on the movement', async () => {
     const app = await openCapture(replyWithMarta);
 
-    await press('Take photo');
-    await press('Yes, continue');
+    await pressButton('Take photo');
+    await pressButton('Yes, continue');
 
     expect(await issueGloves(app)).toMatchObject({
       employeeId: marta.id,
@@ -91,8 +91,8 @@ describe('a match', () => {
   test('that is rejected uses an attempt', async () => {
     await openCapture(replyWithMarta);
 
-    await press('Take photo');
-    await press('No, try again');
+    await pressButton('Take photo');
+    await pressButton('No, try again');
 
     expect(screen.getByText('Attempt 2 of 3')).toBeOnTheScreen();
   });
@@ -103,9 +103,9 @@ test('a candidate chosen from the ambiguous list counts as face', async () => {
     replyWithCandidates(buildCandidate(marta, 0.9), buildCandidate(omar, 0.88)),
   );
 
-  await press('Take photo');
-  await press(/Omar Haddad/);
-  await press('Yes, continue');
+  await pressButton('Take photo');
+  await pressButton(/Omar Haddad/);
+  await pressButton('Yes, continue');
 
   expect(await issueGloves(app)).toMatchObject({
     employeeId: omar.id,
@@ -117,7 +117,7 @@ test('a candidate chosen from the ambiguous list counts as face', async () => {
 test('manual search is not offered while attempts remain', async () => {
   await openCapture(replyWithCandidates());
 
-  await press('Take photo');
+  await pressButton('Take photo');
 
   expect(await screen.findByText('Not recognised')).toBeOnTheScreen();
   expect(screen.queryByText(MANUAL_SEARCH)).not.toBeOnTheScreen();
@@ -128,7 +128,7 @@ test('manual search replaces the shutter after three failed attempts', async () 
 
   for (const attemptNumber of [1, 2, 3]) {
     await screen.findByText(`Attempt ${attemptNumber} of 3`);
-    await press('Take photo');
+    await pressButton('Take photo');
   }
 
   expect(await screen.findByText(MANUAL_SEARCH)).toBeOnTheScreen();
@@ -140,7 +140,7 @@ test('manual search replaces the shutter after three failed attempts', async () 
 test('a frame without a face asks the employee to come closer', async () => {
   await openCapture(() => replyWithError(422, 'no_face_detected'));
 
-  await press('Take photo');
+  await pressButton('Take photo');
 
   expect(
     await screen.findByText('Come closer and fill the oval'),
@@ -153,7 +153,7 @@ test.each([
 ])('%s offers manual search at once', async (_, matchHandler) => {
   await openCapture(matchHandler);
 
-  await press('Take photo');
+  await pressButton('Take photo');
 
   expect(await screen.findByText('Match unavailable')).toBeOnTheScreen();
   expect(getButton(MANUAL_SEARCH)).toBeEnabled();
@@ -166,7 +166,7 @@ test.each([
   const {platform} = await openCapture(matchHandler);
   const discardTemporary = jest.spyOn(platform.files, 'discardTemporary');
 
-  await press('Take photo');
+  await pressButton('Take photo');
   await screen.findByText(expectedText);
 
   expect(discardTemporary).toHaveBeenCalledTimes(1);
@@ -206,7 +206,7 @@ describe('the camera permission', () => {
   test('when denied, links to the settings', async () => {
     const {platform} = await openCaptureWithPermission({permission: 'denied'});
 
-    await press('Open settings');
+    await pressButton('Open settings');
 
     expect(platform.camera.openSettings).toHaveBeenCalledTimes(1);
   });
@@ -214,7 +214,7 @@ describe('the camera permission', () => {
   test('when denied, offers manual search', async () => {
     await openCaptureWithPermission({permission: 'denied'});
 
-    await press(MANUAL_SEARCH);
+    await pressButton(MANUAL_SEARCH);
 
     expect(await screen.findByText('Find employee')).toBeOnTheScreen();
   });

@@ -10,10 +10,10 @@ import {
   helmet,
   marta,
   openEquipment,
-  press,
   setOnline,
   syncServerData,
 } from '../../support/handover';
+import {pressButton, pressControl} from '../../support/interactions';
 
 test('with no assignments only Issue is enabled', async () => {
   await openEquipment();
@@ -63,7 +63,7 @@ test('the kit button issues what is missing in the sizes last taken', async () =
     requirements: buildRequirements(gloves, helmet),
   });
 
-  await press('Issue these 2 items');
+  await pressButton('Issue these 2 items');
   await goToReview();
 
   expect((await confirmMovement(app)).lines).toMatchObject([
@@ -79,7 +79,7 @@ test('one tap fills the exchange of an overdue returnable item', async () => {
   });
   const app = await openEquipment({assignments: [assignment]});
 
-  await press(/^Replace with a new one/);
+  await pressButton(/^Replace with a new one/);
   await goToReview();
 
   expect((await confirmMovement(app)).lines).toMatchObject([
@@ -93,8 +93,8 @@ test('several selected assignments cannot be exchanged', async () => {
     assignments: [buildHeldByMarta(helmet), buildHeldByMarta(gloves)],
   });
 
-  await press(/Safety helmet/, 'checkbox');
-  await press(/Cut gloves/, 'checkbox');
+  await pressControl('checkbox', /Safety helmet/);
+  await pressControl('checkbox', /Cut gloves/);
 
   expect(getButton('Exchange')).toBeDisabled();
   expect(
@@ -136,8 +136,8 @@ test('the operator can record a deletion request', async () => {
   const {server} = await openEquipment();
   server.on('POST /deletion-requests', () => ({id: 'request'}));
 
-  await press('Request data deletion');
-  await press('Record request');
+  await pressButton('Request data deletion');
+  await pressButton('Record request');
 
   expect(server.getRequests('POST /deletion-requests')).toMatchObject([
     {body: {employeeId: marta.id}},

@@ -9,16 +9,16 @@ import {
   goToReview,
   marta,
   openIssue,
-  press,
   setOnline,
   syncServerData,
 } from '../../support/handover';
+import {pressButton} from '../../support/interactions';
 import {replyWithError} from '../../support/replies';
 import {mockBackButton} from '../../support/systemEvents';
 
 async function openReview() {
   const app = await openIssue();
-  await press('One more: Cut gloves');
+  await pressButton('One more: Cut gloves');
   await goToReview();
   return app;
 }
@@ -66,7 +66,7 @@ describe('Confirm', () => {
       .spyOn(platform.files, 'writeBase64')
       .mockReturnValueOnce(new Promise(resolve => (finishWrite = resolve)));
 
-    await press('Confirm');
+    await pressButton('Confirm');
     await pressBack();
     await act(async () => finishWrite());
 
@@ -104,7 +104,7 @@ describe('a failed write', () => {
     const app = await openReview();
     failNextFileWrite(app);
 
-    await press('Confirm');
+    await pressButton('Confirm');
 
     expect(await screen.findByText(/^Not saved\./)).toBeOnTheScreen();
     expectStep('Review');
@@ -114,7 +114,7 @@ describe('a failed write', () => {
   test('can be confirmed again without a new signature', async () => {
     const app = await openReview();
     failNextFileWrite(app);
-    await press('Confirm');
+    await pressButton('Confirm');
     await screen.findByText(/^Not saved\./);
 
     expect((await confirmMovement(app)).lines).toMatchObject([{qty: 2}]);
@@ -162,7 +162,7 @@ describe('the receipt', () => {
   test('leads Home with Next', async () => {
     await confirmMovement(await openReview());
 
-    await press('Next');
+    await pressButton('Next');
 
     expect(getButton('Identify employee')).toBeOnTheScreen();
   });
@@ -179,7 +179,7 @@ describe('the receipt', () => {
   test("leads to the same employee's updated equipment", async () => {
     await confirmMovement(await openReview());
 
-    await press('Same person');
+    await pressButton('Same person');
 
     expect(
       await screen.findByRole('checkbox', {name: /Cut gloves/}),

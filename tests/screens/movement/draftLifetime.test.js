@@ -6,8 +6,8 @@ import {
   goToReview,
   openEquipment,
   openIssue,
-  press,
 } from '../../support/handover';
+import {pressButton} from '../../support/interactions';
 import {renderApp} from '../../support/renderApp';
 import {restartServices} from '../../support/startServices';
 import {mockAppState, mockBackButton} from '../../support/systemEvents';
@@ -38,93 +38,81 @@ function expectNoStoredDraft({services}) {
   return waitFor(async () => expect(await services.drafts.load()).toBeNull());
 }
 
-describe('with a controlled clock', () => {
-  beforeEach(() =>
-    jest.useFakeTimers({
-      advanceTimers: true,
-      doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
-    }),
+test('15 idle minutes on Employee PPE lead Home', async () => {
+  await openEquipment();
+
+  await advanceMinutes(15);
+
+  expectHome();
+});
+
+test('15 idle minutes in the wizard lead Home and discard the draft', async () => {
+  const app = await openIssue();
+
+  await advanceMinutes(15);
+
+  expectHome();
+  await expectNoStoredDraft(app);
+});
+
+test('an edit restarts the idle time', async () => {
+  await openIssue();
+
+  await advanceMinutes(14);
+  await pressButton('One more: Cut gloves');
+  await advanceMinutes(14);
+
+  expectStep('Items');
+});
+
+test('a touch restarts the idle time', async () => {
+  await openEquipment();
+
+  await advanceMinutes(14);
+  fireEvent(
+    screen.getByText('No active equipment'),
+    'startShouldSetResponderCapture',
   );
-  afterEach(() => jest.useRealTimers());
+  await advanceMinutes(14);
 
-  test('15 idle minutes on Employee PPE lead Home', async () => {
-    await openEquipment();
+  expect(screen.getByText('No active equipment')).toBeOnTheScreen();
+});
 
-    await advanceMinutes(15);
+test('time in the background counts as idle', async () => {
+  const returnToForeground = mockAppState();
+  await openIssue();
 
-    expectHome();
+  skipMinutes(15);
+  await returnToForeground();
+
+  expectHome();
+});
+
+test('a signed draft can be confirmed 14 minutes after the app was killed', async () => {
+  const app = await openIssue();
+  await pressButton('One more: Cut gloves');
+  await goToReview();
+
+  const reopenedApp = await killAndReopen(app, {afterMinutes: 14});
+
+  expect((await confirmMovement(reopenedApp)).lines).toMatchObject([{qty: 2}]);
+});
+
+test('a draft is discarded 15 minutes after the app was killed', async () => {
+  const reopenedApp = await killAndReopen(await openIssue(), {
+    afterMinutes: 15,
   });
 
-  test('15 idle minutes in the wizard lead Home and discard the draft', async () => {
-    const app = await openIssue();
-
-    await advanceMinutes(15);
-
-    expectHome();
-    await expectNoStoredDraft(app);
-  });
-
-  test('an edit restarts the idle time', async () => {
-    await openIssue();
-
-    await advanceMinutes(14);
-    await press('One more: Cut gloves');
-    await advanceMinutes(14);
-
-    expectStep('Items');
-  });
-
-  test('a touch restarts the idle time', async () => {
-    await openEquipment();
-
-    await advanceMinutes(14);
-    fireEvent(
-      screen.getByText('No active equipment'),
-      'startShouldSetResponderCapture',
-    );
-    await advanceMinutes(14);
-
-    expect(screen.getByText('No active equipment')).toBeOnTheScreen();
-  });
-
-  test('time in the background counts as idle', async () => {
-    const returnToForeground = mockAppState();
-    await openIssue();
-
-    skipMinutes(15);
-    await returnToForeground();
-
-    expectHome();
-  });
-
-  test('a signed draft can be confirmed 14 minutes after the app was killed', async () => {
-    const app = await openIssue();
-    await press('One more: Cut gloves');
-    await goToReview();
-
-    const reopenedApp = await killAndReopen(app, {afterMinutes: 14});
-
-    expect((await confirmMovement(reopenedApp)).lines).toMatchObject([
-      {qty: 2},
-    ]);
-  });
-
-  test('a draft is discarded 15 minutes after the app was killed', async () => {
-    const reopenedApp = await killAndReopen(await openIssue(), {
-      afterMinutes: 15,
-    });
-
-    await expectNoStoredDraft(reopenedApp);
-    expectHome();
-  });
+  await expectNoStoredDraft(reopenedApp);
+  expectHome();
 });
 
 describe('closing the wizard', () => {
   test('with nothing entered does not ask', async () => {
     await openEquipment();
-    await press('Issue');
+    await pressButton('Issue');
 
-    await press('Close');
+    await pressButton('Close');
 
     expect(screen.getByText('No active equipment')).toBeOnTheScreen();
   });
@@ -132,8 +120,8 @@ describe('closing the wizard', () => {
   test('keeps the draft if the operator keeps going', async () => {
     await openIssue();
 
-    await press('Close');
-    await press('Keep going');
+    await pressButton('Close');
+    await pressButton('Keep going');
 
     expect(getButton('Remove Cut gloves')).toBeOnTheScreen();
   });
@@ -141,8 +129,8 @@ describe('closing the wizard', () => {
   test('deletes the draft once the operator confirms', async () => {
     const app = await openIssue();
 
-    await press('Close');
-    await press('Discard');
+    await pressButton('Close');
+    await pressButton('Discard');
 
     expect(screen.getByText('No active equipment')).toBeOnTheScreen();
     await expectNoStoredDraft(app);
@@ -153,7 +141,7 @@ describe("Android's back button", () => {
   test('goes to the previous step', async () => {
     const pressBack = mockBackButton();
     await openIssue();
-    await press('Next');
+    await pressButton('Next');
 
     await pressBack();
 
@@ -176,7 +164,7 @@ test('a draft that cannot be stored warns the operator before the handover', asy
     .spyOn(services.drafts, 'save')
     .mockRejectedValue(new Error('SQLITE_FULL'));
 
-  await press('Issue');
+  await pressButton('Issue');
 
   expect(
     await screen.findByText(/^This device cannot save right now/),

@@ -9,15 +9,15 @@ import {
   helmet,
   openEquipment,
   openIssue,
-  press,
   syncServerData,
 } from '../../support/handover';
+import {pressButton, pressControl} from '../../support/interactions';
 
 describe('an issue', () => {
   test('of more than the stock disables Next and names the level', async () => {
     await openIssue({stock: [buildStock(gloves, {qty: 1})]});
 
-    await press('One more: Cut gloves');
+    await pressButton('One more: Cut gloves');
 
     expect(screen.getByText('Only 1 in stock')).toBeOnTheScreen();
     expect(getButton('Next')).toBeDisabled();
@@ -26,8 +26,8 @@ describe('an issue', () => {
   test('cannot choose a size that is out of stock', async () => {
     await openEquipment({stock: [buildStock(helmet, {size: 'M'})]});
 
-    await press('Issue');
-    await press(/Safety helmet/);
+    await pressButton('Issue');
+    await pressButton(/Safety helmet/);
 
     expect(screen.getByRole('radio', {name: 'M'})).toBeEnabled();
     expect(screen.getByRole('radio', {name: 'L'})).toBeDisabled();
@@ -36,7 +36,7 @@ describe('an issue', () => {
   test('whose only line is removed cannot go on', async () => {
     await openIssue();
 
-    await press('Remove Cut gloves');
+    await pressButton('Remove Cut gloves');
 
     expect(screen.getByText('Add at least one item')).toBeOnTheScreen();
     expect(getButton('Next')).toBeDisabled();
@@ -44,7 +44,7 @@ describe('an issue', () => {
 
   test('filters the catalog by the search text', async () => {
     await openEquipment();
-    await press('Issue');
+    await pressButton('Issue');
 
     fireEvent.changeText(
       await screen.findByLabelText('Search equipment'),
@@ -69,8 +69,8 @@ describe('an issue', () => {
   ])('with %s shows a note and can go on', async (_, data, expectedText) => {
     await openEquipment(data);
 
-    await press('Issue');
-    await press(/Cut gloves/);
+    await pressButton('Issue');
+    await pressButton(/Cut gloves/);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
     expect(getButton('Next')).toBeEnabled();
@@ -83,8 +83,8 @@ describe('a return', () => {
       assignments: [buildHeldByMarta(gloves, {qty: 3})],
     });
 
-    await press('Return');
-    await press('One less: Cut gloves');
+    await pressButton('Return');
+    await pressButton('One less: Cut gloves');
     await goToReview();
 
     expect((await confirmMovement(app)).lines).toMatchObject([
@@ -97,10 +97,10 @@ describe('a return', () => {
       assignments: [buildHeldByMarta(helmet), buildHeldByMarta(gloves)],
     });
 
-    await press('Return');
-    await press(/Safety helmet/, 'checkbox');
-    await press('Lost', 'radio');
-    await press(/Cut gloves/, 'checkbox');
+    await pressButton('Return');
+    await pressControl('checkbox', /Safety helmet/);
+    await pressControl('radio', 'Lost');
+    await pressControl('checkbox', /Cut gloves/);
     await goToReview();
 
     expect((await confirmMovement(app)).lines).toMatchObject([
@@ -112,7 +112,7 @@ describe('a return', () => {
   test('is blocked when another device closes its assignment', async () => {
     const assignment = buildHeldByMarta(helmet);
     const app = await openEquipment({assignments: [assignment]});
-    await press('Return');
+    await pressButton('Return');
 
     await syncServerData(app, {
       assignments: [],
@@ -132,7 +132,7 @@ describe('an exchange', () => {
   test('needs a reason', async () => {
     await openEquipment({assignments: [buildHeldByMarta(helmet)]});
 
-    await press('Exchange');
+    await pressButton('Exchange');
 
     expect(
       await screen.findByText('Safety helmet: Choose a reason'),
@@ -145,10 +145,10 @@ describe('an exchange', () => {
       assignments: [buildHeldByMarta(helmet), buildHeldByMarta(gloves)],
     });
 
-    await press('Exchange');
-    await press(/Safety helmet/, 'radio');
-    await press('Wrong size', 'radio');
-    await press('L', 'radio');
+    await pressButton('Exchange');
+    await pressControl('radio', /Safety helmet/);
+    await pressControl('radio', 'Wrong size');
+    await pressControl('radio', 'L');
     await goToReview();
 
     expect((await confirmMovement(app)).lines).toMatchObject([
@@ -162,10 +162,10 @@ describe('an exchange', () => {
       assignments: [buildHeldByMarta(helmet, {qty: 2})],
     });
 
-    await press('Exchange');
-    await press('Worn out', 'radio');
-    await press('Different item');
-    await press(/Cut gloves/, 'radio');
+    await pressButton('Exchange');
+    await pressControl('radio', 'Worn out');
+    await pressButton('Different item');
+    await pressControl('radio', /Cut gloves/);
     await goToReview();
 
     expect((await confirmMovement(app)).lines).toMatchObject([

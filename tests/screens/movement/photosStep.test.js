@@ -4,20 +4,20 @@ import {
   getButton,
   helmet,
   openEquipment,
-  press,
 } from '../../support/handover';
+import {pressButton, pressControl} from '../../support/interactions';
 
 async function openDamagedReturn() {
   const app = await openEquipment({assignments: [buildHeldByMarta(helmet)]});
-  await press('Return');
-  await press('Damaged', 'radio');
-  await press('Next');
+  await pressButton('Return');
+  await pressControl('radio', 'Damaged');
+  await pressButton('Next');
   return app;
 }
 
 async function takePhoto() {
-  await press('Add photo');
-  await press('Take photo');
+  await pressButton('Add photo');
+  await pressButton('Take photo');
   await waitFor(() =>
     expect(screen.queryByTestId('camera')).not.toBeOnTheScreen(),
   );
@@ -53,7 +53,7 @@ test('removing a photo deletes its file', async () => {
   await takePhoto();
   const [{path}] = (await services.drafts.load()).draft.photos;
 
-  await press('Remove photo 1');
+  await pressButton('Remove photo 1');
 
   expect(await screen.findByText('0 of 5')).toBeOnTheScreen();
   expect(await platform.files.exists(path)).toBe(false);

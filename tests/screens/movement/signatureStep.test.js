@@ -6,8 +6,8 @@ import {
   goToReview,
   goToSignature,
   openIssue,
-  press,
 } from '../../support/handover';
+import {pressButton, pressControl} from '../../support/interactions';
 
 async function openSignature() {
   const app = await openIssue();
@@ -16,7 +16,7 @@ async function openSignature() {
 }
 
 async function expectSignatureRejected(expectedText) {
-  await press('Accept');
+  await pressButton('Accept');
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
   expectStep('Signature');
 }
@@ -56,7 +56,7 @@ test('a cleared pad is rejected', async () => {
   await openSignature();
 
   drawStroke();
-  await press('Clear');
+  await pressButton('Clear');
 
   await expectSignatureRejected('A signature is required');
 });
@@ -89,9 +89,9 @@ test('an accepted signature survives going back without an edit', async () => {
   await openIssue();
   await goToReview();
 
-  await press('Items', 'tab');
+  await pressControl('tab', 'Items');
   await goToSignature();
-  await press('Accept');
+  await pressButton('Accept');
 
   expectStep('Review');
 });
@@ -100,8 +100,8 @@ test('editing the lines asks for a new signature', async () => {
   await openIssue();
   await goToReview();
 
-  await press('Items', 'tab');
-  await press('One more: Cut gloves');
+  await pressControl('tab', 'Items');
+  await pressButton('One more: Cut gloves');
   await goToSignature();
 
   await expectSignatureRejected('A signature is required');

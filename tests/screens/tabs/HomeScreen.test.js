@@ -13,8 +13,7 @@ async function renderTerminal() {
 
 async function recordIssue(terminal, options) {
   await act(async () => {
-    await terminal.issue(options);
-    await terminal.waitUntilIdle();
+    await terminal.issueAndSync(options);
   });
 }
 

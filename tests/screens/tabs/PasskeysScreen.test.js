@@ -1,6 +1,7 @@
-import {fireEventAsync, screen, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {createTestPlatform} from '../../../dev/testing/createTestPlatform';
 import {PasskeysScreen} from '../../../src/screens/tabs/settings/PasskeysScreen';
+import {pressButton} from '../../support/interactions';
 import {renderScreen} from '../../support/renderApp';
 import {startServices} from '../../support/startServices';
 
@@ -10,9 +11,6 @@ const PASSKEY = {
   createdAt: '2027-01-02T08:00:00Z',
   lastUsedAt: null,
 };
-
-const press = async name =>
-  fireEventAsync.press(await screen.findByRole('button', {name}));
 
 async function renderPasskeys({storedPasskeys = [], ...passkeysAdapter}) {
   const platform = createTestPlatform();
@@ -38,7 +36,7 @@ async function renderPasskeys({storedPasskeys = [], ...passkeysAdapter}) {
 test('an added passkey is listed under the name of this device', async () => {
   await renderPasskeys({create: async () => ({id: 'credential'})});
 
-  await press('Add a passkey');
+  await pressButton('Add a passkey');
 
   expect(await screen.findByText('Test tablet')).toBeOnTheScreen();
 });
@@ -47,7 +45,7 @@ test('cancelling the system prompt adds nothing', async () => {
   const create = jest.fn(async () => null);
   const {server, services} = await renderPasskeys({create});
 
-  await press('Add a passkey');
+  await pressButton('Add a passkey');
 
   await waitFor(() => expect(create).toHaveBeenCalled());
   await waitFor(() => expect(services.queryClient.isMutating()).toBe(0));
@@ -59,7 +57,7 @@ test("the authenticator's refusal is explained", async () => {
     create: () => Promise.reject({code: 'passkey_already_exists'}),
   });
 
-  await press('Add a passkey');
+  await pressButton('Add a passkey');
 
   expect(
     await screen.findByText('You already have a passkey on this device.'),
@@ -77,8 +75,8 @@ test('a device without passkey support cannot add one', async () => {
 test('a passkey is removed after a confirmation', async () => {
   await renderPasskeys({storedPasskeys: [PASSKEY]});
 
-  await press('Remove passkey: Old phone');
-  await press('Remove');
+  await pressButton('Remove passkey: Old phone');
+  await pressButton('Remove');
 
   expect(await screen.findByText('No passkeys yet')).toBeOnTheScreen();
 });

@@ -1,16 +1,15 @@
-import {fireEventAsync, screen, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {createTestPlatform} from '../../../dev/testing/createTestPlatform';
 import {SettingsScreen} from '../../../src/screens/tabs/settings/SettingsScreen';
 import {selectThemePreference} from '../../../src/store/preferencesSlice';
 import {selectIsSignedIn} from '../../../src/store/sessionSlice';
 import {buildOperator} from '../../support/builders';
+import {pressButton, pressControl} from '../../support/interactions';
 import {renderScreen} from '../../support/renderApp';
 import {replyWithError} from '../../support/replies';
 import {startTerminal} from '../../support/startTerminal';
 
 const renderSettings = options => renderScreen(<SettingsScreen />, options);
-const press = async (name, role = 'button') =>
-  fireEventAsync.press(await screen.findByRole(role, {name}));
 
 async function renderWithQueuedMovement() {
   const terminal = await startTerminal({platform: createTestPlatform()});
@@ -38,8 +37,8 @@ test.each([
 test('choosing a theme stores it', async () => {
   const {services} = await renderSettings();
 
-  await press(/Theme/);
-  await press('Dark', 'radio');
+  await pressButton(/Theme/);
+  await pressControl('radio', 'Dark');
 
   await waitFor(() =>
     expect(selectThemePreference(services.store.getState())).toBe('dark'),
@@ -49,8 +48,8 @@ test('choosing a theme stores it', async () => {
 test('choosing a language translates the screen, also offline', async () => {
   await renderWithQueuedMovement();
 
-  await press(/Language/);
-  await press('Español', 'radio');
+  await pressButton(/Language/);
+  await pressControl('radio', 'Español');
 
   expect(await screen.findByText('Ajustes')).toBeOnTheScreen();
 });
@@ -58,8 +57,8 @@ test('choosing a language translates the screen, also offline', async () => {
 test("choosing a language sets the language of the operator's emails", async () => {
   const {server} = await renderSettings();
 
-  await press(/Language/);
-  await press('Español', 'radio');
+  await pressButton(/Language/);
+  await pressControl('radio', 'Español');
 
   await waitFor(() =>
     expect(server.getRequests('PATCH /me')[0].body).toEqual({language: 'es'}),
@@ -76,7 +75,7 @@ test('an administrator turns the daily email off', async () => {
   const {server} = await renderAsAdmin();
   server.on('PATCH /me', ({body}) => Object.assign(server.data.operator, body));
 
-  await press('Daily email', 'switch');
+  await pressControl('switch', 'Daily email');
 
   await waitFor(() =>
     expect(server.data.operator.dailyEmailEnabled).toBe(false),
@@ -88,7 +87,7 @@ test('the daily email switch goes back when saving fails', async () => {
   const {server} = await renderAsAdmin();
   server.on('PATCH /me', () => replyWithError(500, 'internal_error'));
 
-  await press('Daily email', 'switch');
+  await pressControl('switch', 'Daily email');
 
   await screen.findByRole('alert');
   expect(screen.getByRole('switch')).toBeChecked();
@@ -97,8 +96,8 @@ test('the daily email switch goes back when saving fails', async () => {
 test('an unbind request waits for an administrator', async () => {
   await renderSettings();
 
-  await press(/Unbind this device/);
-  await press('Send request');
+  await pressButton(/Unbind this device/);
+  await pressButton('Send request');
 
   expect(
     await screen.findByText('Waiting for an administrator'),
@@ -107,11 +106,11 @@ test('an unbind request waits for an administrator', async () => {
 
 test('an unbind request can be withdrawn', async () => {
   const {server} = await renderSettings();
-  await press(/Unbind this device/);
-  await press('Send request');
+  await pressButton(/Unbind this device/);
+  await pressButton('Send request');
 
-  await press(/Unbinding requested/);
-  await press('Withdraw request');
+  await pressButton(/Unbinding requested/);
+  await pressButton('Withdraw request');
 
   await screen.findByText('Unbind this device');
   expect(server.data.device.unbindRequestedAt).toBeNull();
@@ -135,9 +134,9 @@ test('a device that is not approved cannot ask to be unbound', async () => {
 test('signing out with a queued movement needs a confirmation', async () => {
   const {select} = await renderWithQueuedMovement();
 
-  await press('Sign out');
+  await pressButton('Sign out');
   expect(select(selectIsSignedIn)).toBe(true);
-  await press('Sign out anyway');
+  await pressButton('Sign out anyway');
 
   await waitFor(() => expect(select(selectIsSignedIn)).toBe(false));
 });

@@ -8,6 +8,7 @@ import {RefreshControl} from 'react-native';
 import {createTestPlatform} from '../../../dev/testing/createTestPlatform';
 import {StockScreen} from '../../../src/screens/tabs/stock/StockScreen';
 import {buildItem, buildStock} from '../../support/builders';
+import {pressControl} from '../../support/interactions';
 import {renderScreen} from '../../support/renderApp';
 import {startTerminal} from '../../support/startTerminal';
 
@@ -42,9 +43,7 @@ test('a low size says so in words, with its minimum', async () => {
 test('"Running low" hides the items that have enough', async () => {
   await renderStock();
 
-  await fireEventAsync.press(
-    screen.getByRole('radio', {name: 'Running low (1)'}),
-  );
+  await pressControl('radio', 'Running low (1)');
 
   expect(screen.queryByText('Safety helmet')).toBeNull();
   expect(screen.getByText('Cut gloves')).toBeOnTheScreen();
