@@ -1,3 +1,6 @@
+from functools import partial
+
+from tests.support.client import run_concurrently
 from tests.support.employee_factories import create_employee
 
 
@@ -77,3 +80,15 @@ def test_fulfilled_request_cannot_be_cancelled(admin_client):
     [request] = list_requests(admin_client)
 
     assert admin_client.delete(f"/deletion-requests/{request['id']}").status_code == 409
+
+
+def test_erasure_succeeds_during_a_concurrent_cancellation(admin_client):
+    employees = [create_employee() for _ in range(10)]
+    paths = []
+    for employee in employees:
+        request_id = post_request(admin_client, employee).json["id"]
+        paths += [f"/employees/{employee.id}", f"/deletion-requests/{request_id}"]
+
+    responses = run_concurrently([partial(admin_client.delete, path) for path in paths])
+
+    assert {response.status_code for response in responses[::2]} == {204}

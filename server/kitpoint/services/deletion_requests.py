@@ -14,6 +14,7 @@ from kitpoint.schemas.deletion_requests import DeletionRequestListQuery
 from kitpoint.services.audit import record_audit_entry
 from kitpoint.services.employees import lock_editable_employee
 from kitpoint.services.live_updates import publish_change
+from kitpoint.services.locks import lock_employee
 from kitpoint.services.paging import PageResult, paginate
 from kitpoint.services.records import get_record
 from kitpoint.services.search import build_search_filter
@@ -56,6 +57,8 @@ def complete_deletion_request(request: DeletionRequest) -> None:
 
 
 def cancel_deletion_request(actor: Operator, request_id: UUID) -> None:
+    # An erasure holds this lock while it completes the request.
+    lock_employee(get_record(DeletionRequest, request_id).employee_id)
     request = get_record(DeletionRequest, request_id, for_update=True)
     if request.status == DeletionRequestStatus.DONE:
         raise ConflictError("employee_deleted", "The request has already been fulfilled.")
