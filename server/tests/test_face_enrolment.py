@@ -3,7 +3,10 @@ import io
 import pytest
 from PIL import Image, ImageOps
 
+from kitpoint.extensions import db
 from kitpoint.models.face import FaceConsent, FaceTemplate
+from kitpoint.services.faces import enrolment
+from kitpoint.services.faces.encoder import encode_largest_face
 from kitpoint.tasks.erasure import erase_expired_faces
 from tests.sample_faces import build_faceless_photo, build_photo, encode_jpeg
 from tests.support.employee_factories import create_employee
@@ -38,6 +41,20 @@ def test_one_photo_is_enough(admin_client, device_client):
     put_face(admin_client, employee.id, [ASTRONAUT])
 
     assert list_matched_ids(device_client) == [str(employee.id)]
+
+
+def test_no_database_connection_is_held_while_a_photo_is_encoded(admin_client, monkeypatch):
+    connection_counts = []
+
+    def count_connections(photo):
+        connection_counts.append(db.engine.pool.checkedout())
+        return encode_largest_face(photo)
+
+    monkeypatch.setattr(enrolment, "encode_largest_face", count_connections)
+
+    put_face(admin_client, create_employee().id, [ASTRONAUT])
+
+    assert connection_counts == [0]
 
 
 def test_three_photos_are_refused(admin_client):

@@ -19,6 +19,7 @@ from kitpoint.services.faces.matching import describe_matches, match_embedding
 from kitpoint.services.faces.scoring import compute_distances, normalise_vector
 from kitpoint.services.faces.templates import store_template
 from kitpoint.services.live_updates import publish_change
+from kitpoint.transactions import commit_transaction
 
 # The cosine equivalent of dlib's own tolerance for "the same person" (Euclidean distance 0.6).
 MAX_DISTANCE_BETWEEN_PHOTOS = 0.09
@@ -34,6 +35,8 @@ def enrol_face(
     operator: Operator,
 ) -> FaceEnrolmentResponse:
     """Store the face, replacing an earlier one, and report other employees whom it matches."""
+    # Photos queue for the encoder. Holding a connection meanwhile would starve other requests.
+    commit_transaction()
     signature_png = encode_signature(consent_signature)
     faces = [_encode_enrolment_photo(image, index) for index, image in enumerate(images)]
     embeddings = np.array([normalise_vector(face.embedding) for face in faces])
