@@ -1,9 +1,25 @@
 import flask_migrate
+import pytest
 from alembic.autogenerate import compare_metadata
 from alembic.migration import MigrationContext
 from sqlalchemy import CheckConstraint, inspect
 
 from kitpoint.extensions import db
+from tests.support.movement_factories import build_issue, create_stock, send_movement
+
+
+def revert_and_upgrade(revision):
+    db.session.rollback()
+    flask_migrate.downgrade(revision=revision)
+    flask_migrate.upgrade()
+    db.engine.dispose()
+
+
+@pytest.fixture
+def movement(device_client):
+    return send_movement(
+        device_client, build_issue(device_client, create_stock(device_client.point))
+    )
 
 
 def test_migrations_build_the_schema_of_the_models():
@@ -32,3 +48,19 @@ def test_migrations_can_be_reverted_and_applied_again():
     db.engine.dispose()
 
     assert remaining_tables == ["alembic_version"]
+
+
+def test_movement_stored_at_revision_0003_is_found_by_its_item(admin_client, movement):
+    revert_and_upgrade("0003")
+
+    response = admin_client.get(f"/movements?itemId={movement.lines[0].item_id}")
+
+    assert [item["id"] for item in response.json["items"]] == [str(movement.id)]
+
+
+def test_upgrade_from_revision_0003_does_not_mark_movements_as_changed(movement):
+    expected_txid = movement.change_txid
+
+    revert_and_upgrade("0003")
+
+    assert movement.change_txid == expected_txid

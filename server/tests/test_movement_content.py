@@ -126,6 +126,15 @@ def test_line_keeps_the_description_that_the_device_showed(device_client):
     assert (line.item_name, line.sku, line.certificate_number) == ("Helmet", "HLM", None)
 
 
+def test_quotes_and_backslashes_in_a_line_are_stored_unchanged(device_client):
+    text = "10\" \\n {é}'😷"
+    stock = create_stock(device_client.point, create_item(name=text, sizes=[text]), size=text)
+
+    line = send_movement(device_client, build_issue(device_client, stock)).lines[0]
+
+    assert (line.item_name, line.size, stock.qty) == (text, text, 9)
+
+
 def test_match_token_records_a_face_identification_with_its_score(device_client, body):
     movement = send_movement(device_client, identify_by_face(body))
 

@@ -52,6 +52,18 @@ def test_same_id_with_another_quantity_conflicts_and_keeps_the_original(device_c
     assert (movement.status, movement.lines[0].qty) == ("applied", 1)
 
 
+def test_resend_for_a_deleted_employee_adds_no_line(device_client, admin_client):
+    body = build_issue(device_client, create_stock(device_client.point))
+    movement = send_movement(device_client, body)
+    admin_client.delete(f"/employees/{body['employeeId']}")
+
+    response = post_movement(
+        device_client, body | {"lines": [body["lines"][0] | {"id": create_id()}]}
+    )
+
+    assert (response.status_code, len(movement.lines)) == (200, 1)
+
+
 def test_resend_applies_a_rejected_movement_once_stock_arrived(device_client, admin_client):
     stock = create_stock(device_client.point, qty=0)
     body = build_issue(device_client, stock)

@@ -10,8 +10,8 @@ import uuid
 from datetime import datetime, timedelta
 from typing import Any
 
-from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index, text
-from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index, Uuid, text
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, Relationship, mapped_column, relationship
 
 from kitpoint.clock import get_current_time
@@ -87,6 +87,14 @@ class Movement(ChangeTracked, Base):
         Index("ix_movements_handed_over", "handed_over_at", "id"),
         Index("ix_movements_employee", "employee_id", "handed_over_at", "id"),
         Index("ix_movements_point", "point_id", "handed_over_at", "id"),
+        Index("ix_movements_type", "type", "handed_over_at", "id"),
+        Index("ix_movements_ident_method", "ident_method", "handed_over_at", "id"),
+        Index(
+            "ix_movements_items",
+            "item_ids",
+            postgresql_using="gin",
+            postgresql_with={"fastupdate": "off"},
+        ),
         Index("ix_movements_device", "device_id", "id"),
         Index(
             "ix_movements_other_sender",
@@ -112,6 +120,8 @@ class Movement(ChangeTracked, Base):
     device_id: Mapped[uuid.UUID]
     sender_device_id: Mapped[uuid.UUID] = mapped_column(ForeignKey("devices.id"))
     uploaded_by: Mapped[uuid.UUID] = mapped_column(ForeignKey("operators.id"))
+    # A copy from the lines, which never change, so that the item filter needs no join.
+    item_ids: Mapped[list[uuid.UUID]] = mapped_column(ARRAY(Uuid), deferred=True)
     ident_method: Mapped[IdentMethod]
     face_score: Mapped[float | None]
     # By the device's clock; `handed_over_at` is the corrected time.
@@ -169,7 +179,6 @@ class MovementLine(Base):
         CheckConstraint(
             "(direction = 'in') = (assignment_id IS NOT NULL)", name="in_line_has_assignment"
         ),
-        Index("ix_movement_lines_item", "item_id", "movement_id"),
     )
 
     movement_id: Mapped[uuid.UUID] = mapped_column(ForeignKey("movements.id"), primary_key=True)

@@ -29,6 +29,7 @@ def build_movement(request: MovementCreate, items: dict[UUID, Item]) -> Movement
         operator_id=request.operator_id,
         point_id=request.point_id,
         device_id=request.device_id,
+        item_ids=[line.item_id for line in request.lines],
         ident_method=IdentMethod.MANUAL,
         created_at=request.created_at,
         clock_offset_ms=request.clock_offset_ms,

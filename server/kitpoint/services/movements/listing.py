@@ -31,8 +31,7 @@ def build_movement_conditions(filters: MovementFilters) -> list[ColumnElement[bo
     if filters.to_day:
         conditions.append(Movement.handed_over_at < get_day_end(filters.to_day, time_zone))
     if filters.item_id:
-        with_item = select(MovementLine.movement_id).where(MovementLine.item_id == filters.item_id)
-        conditions.append(Movement.id.in_(with_item.correlate(None)))
+        conditions.append(Movement.item_ids.contains([filters.item_id]))
     if filters.q:
         conditions.append(build_employee_search_condition(filters.q))
     return conditions
