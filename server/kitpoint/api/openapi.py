@@ -54,7 +54,7 @@ def build_openapi_document(app: Flask) -> Json:
         }
     return {
         "openapi": "3.1.0",
-        "info": {"title": "Kitpoint API", "version": "1.0.0"},
+        "info": {"title": "Kitpoint API", "version": "1.1.0"},
         "paths": paths,
         "components": {"schemas": schemas, "securitySchemes": SECURITY_SCHEMES},
     }
