@@ -11,6 +11,7 @@ import {
   captureState,
   captureToast,
   captureTwoPanes,
+  TABLET,
 } from '../support/screenshots';
 import {createDeviceClient} from '../support/siteData';
 
@@ -78,8 +79,14 @@ test.describe('on the demo site', () => {
     await expect(page.getByText('Reactivate item')).toBeVisible();
     await captureToast(page, 'admin/item-saved');
     await captureState(page, 'admin/item-inactive');
-    await pressButton(page, 'Back');
-    await captureTwoPanes(page, 'admin/catalog', /Cut gloves/);
+  });
+
+  test('catalog after a save on a tablet', async ({page, admin}) => {
+    await openTile(page, admin, 'Catalog');
+    await page.setViewportSize(TABLET);
+    await page.getByLabel('Lifespan in days').fill('45');
+    await pressButton(page, 'Save');
+    await captureState(page, 'admin/catalog-no-selection.tablet');
   });
 
   test('points', async ({page, admin}) => {
@@ -144,7 +151,7 @@ test.describe('on the demo site', () => {
     await captureState(page, 'admin/organisation-texts');
     await pressButton(page, /^Time zone/);
     await page.getByRole('searchbox').fill('sa');
-    await captureState(page, 'admin/organisation-time-zone');
+    await captureScreen(page, 'admin/organisation-time-zone');
   });
 
   test('audit log', async ({page, admin}) => {

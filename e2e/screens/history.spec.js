@@ -1,11 +1,7 @@
 import {openBoundApp, openTab, pressButton, setControls} from '../support/app';
 import {expect, logins, test} from '../support/fixtures';
 import {chooseOption, issueOffline} from '../support/handover';
-import {
-  captureScreen,
-  captureState,
-  captureTwoPanes,
-} from '../support/screenshots';
+import {captureScreen, captureState} from '../support/screenshots';
 
 test.use({site: 'demo'});
 
@@ -91,6 +87,6 @@ test('History and the detail of a movement', async ({page, admin}) => {
   await captureState(page, 'history/list-failed');
   await pressButton(page, /Show all/);
 
-  await captureTwoPanes(page, 'history/list', /Queued$/);
+  await pressButton(page, /Queued$/);
   await captureState(page, 'history/detail-queued');
 });

@@ -55,6 +55,7 @@ for (const [code, labels] of Object.entries(LANGUAGES)) {
     const capture = name =>
       captureState(page, `languages/${code}-${name}.small`);
     await createKitSite(admin);
+    await admin.patch('/organisation', {language: code});
     await openBoundApp(page, admin);
     await openTab(page, 'Settings');
     await pressButton(page, /^Language/);

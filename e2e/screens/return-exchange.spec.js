@@ -16,8 +16,8 @@ import {
 import {captureScreen, captureState} from '../support/screenshots';
 
 const TORN_GLOVE_PICTURE = `data:image/svg+xml,${encodeURIComponent(`
-  <svg xmlns="http://www.w3.org/2000/svg" width="960" height="1280" viewBox="0 0 96 128">
-    <rect width="96" height="128" fill="#56626e"/>
+  <svg xmlns="http://www.w3.org/2000/svg" width="1280" height="1280" viewBox="-16 0 128 128">
+    <rect x="-16" width="128" height="128" fill="#56626e"/>
     <path d="M37 68V46M45 68V39M53 68V41M61 68V50M38 79L27 65" stroke="#f5cd47" stroke-width="7" stroke-linecap="round"/>
     <rect x="33.5" y="60" width="31" height="28" rx="7" fill="#f5cd47"/>
     <rect x="36" y="86" width="26" height="9" rx="2" fill="#2e3640"/>

@@ -18,6 +18,8 @@ export function SignatureImage({uri, height}) {
 const useStyles = createThemedStyles(theme => ({
   image: {
     width: '100%',
+    borderWidth: 1,
+    borderColor: theme.colors.outline,
     borderRadius: radius.control,
     backgroundColor: theme.colors.paper,
   },

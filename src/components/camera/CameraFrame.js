@@ -15,6 +15,7 @@ import {ViewfinderGuide} from './ViewfinderGuide';
 /**
  * The full-screen layout of every camera, with its denied and failed states.
  * `renderCamera({style, onError})` is called only once the permission is granted.
+ * A `notice` takes the place of `hintDetail`, which leaves the viewfinder its space.
  * `fallbackAction` ({label, onPress}) is the way on without a camera.
  */
 export function CameraFrame({
@@ -111,7 +112,7 @@ export function CameraFrame({
               <Text variant="heading" color="onCamera" align="center">
                 {hint}
               </Text>
-              {hintDetail ? (
+              {hintDetail && !notice ? (
                 <Text color="onCamera" align="center">
                   {hintDetail}
                 </Text>

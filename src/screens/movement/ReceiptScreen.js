@@ -99,13 +99,15 @@ function ReceiptDetails({movement, signatureUri}) {
             },
             {
               label: t('steps.signature'),
-              value: <SignatureImage uri={signatureUri} height={72} />,
+              value: <SignatureImage uri={signatureUri} height={52} />,
+            },
+            {
+              label: t('receipt.movementId'),
+              value: movement.id,
+              fullWidth: true,
             },
           ]}
         />
-        <Text variant="caption" color="secondary" selectable>
-          {t('receipt.movementId', {id: movement.id})}
-        </Text>
       </MovementLinesCard>
     </>
   );
@@ -155,7 +157,7 @@ export function ReceiptScreen({navigation, route}) {
 }
 
 const styles = StyleSheet.create({
-  heading: {paddingTop: spacing.xl},
+  heading: {paddingTop: spacing.sm},
   primaryButton: {flexGrow: 12},
   secondaryButton: {flexGrow: 1},
   mark: {alignSelf: 'center', marginBottom: spacing.sm},

@@ -126,12 +126,7 @@ describe('the receipt', () => {
     const {id} = await confirmMovement(await openReview());
 
     expect(await screen.findByText('Sent')).toBeOnTheScreen();
-    for (const text of [
-      `Movement ${id}`,
-      'Cut gloves',
-      '× 2',
-      'Main storeroom',
-    ]) {
+    for (const text of [id, 'Cut gloves', '× 2', 'Main storeroom']) {
       expect(screen.getByText(text)).toBeOnTheScreen();
     }
   });

@@ -34,6 +34,7 @@ export function PhotosStep({wizard}) {
 
   const lineSummary = (
     <>
+      {isWide && <SectionHeader title={t('steps.items')} />}
       <MovementLinesCard
         lines={describeLines(draft.lines, equipment)}
         isDense={draft.lines.length > MAX_EXPANDED_LINE_COUNT}
