@@ -4,6 +4,7 @@ import pytest
 from sqlalchemy import event
 
 from kitpoint.extensions import db
+from kitpoint.services.movements import listing
 from tests.support.client import create_client
 from tests.support.employee_factories import create_employee
 from tests.support.factories import configure_organisation, create_device, create_operator
@@ -87,9 +88,11 @@ def test_employee_filter_selects_one_employee(admin_client, record_issue):
     assert list_ids(admin_client, employeeId=employee.id) == [movement_id]
 
 
+@pytest.mark.parametrize("max_line_count", [0, 1], ids=["common item", "seldom used item"])
 def test_item_filter_selects_movements_with_a_line_of_it(
-    admin_client, device_client, record_issue, stock
+    admin_client, device_client, record_issue, stock, monkeypatch, max_line_count
 ):
+    monkeypatch.setattr(listing, "MAX_LISTED_LINE_COUNT", max_line_count)
     movement_id = record_issue()
     send_movement(device_client, build_return(device_client, create_assignment()))
 

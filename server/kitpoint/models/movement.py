@@ -87,13 +87,29 @@ class Movement(ChangeTracked, Base):
         Index("ix_movements_handed_over", "handed_over_at", "id"),
         Index("ix_movements_employee", "employee_id", "handed_over_at", "id"),
         Index("ix_movements_point", "point_id", "handed_over_at", "id"),
-        Index("ix_movements_type", "type", "handed_over_at", "id"),
         Index("ix_movements_ident_method", "ident_method", "handed_over_at", "id"),
         Index(
             "ix_movements_items",
             "item_ids",
             postgresql_using="gin",
             postgresql_with={"fastupdate": "off"},
+        ),
+        # Some items are never handed in, so a filter by item and type may read all of this index.
+        # The included columns spare it the table.
+        Index(
+            "ix_movements_not_issue",
+            "type",
+            "handed_over_at",
+            "id",
+            postgresql_include=[
+                "item_ids",
+                "ident_method",
+                "employee_id",
+                "point_id",
+                "device_id",
+                "sender_device_id",
+            ],
+            postgresql_where=text("type <> 'issue'"),
         ),
         Index("ix_movements_device", "device_id", "id"),
         Index(
@@ -179,6 +195,7 @@ class MovementLine(Base):
         CheckConstraint(
             "(direction = 'in') = (assignment_id IS NOT NULL)", name="in_line_has_assignment"
         ),
+        Index("ix_movement_lines_item", "item_id", "movement_id"),
     )
 
     movement_id: Mapped[uuid.UUID] = mapped_column(ForeignKey("movements.id"), primary_key=True)

@@ -22,7 +22,23 @@ def upgrade() -> None:
     """)
     op.execute("DROP FUNCTION list_item_ids")
 
-    op.drop_index("ix_movement_lines_item")
+    op.create_index(
+        "ix_movements_not_issue",
+        "movements",
+        ["type", "handed_over_at", "id"],
+        postgresql_include=[
+            "item_ids",
+            "ident_method",
+            "employee_id",
+            "point_id",
+            "device_id",
+            "sender_device_id",
+        ],
+        postgresql_where=sa.text("type <> 'issue'"),
+    )
+    op.create_index(
+        "ix_movements_ident_method", "movements", ["ident_method", "handed_over_at", "id"]
+    )
     op.create_index(
         "ix_movements_items",
         "movements",
@@ -30,15 +46,10 @@ def upgrade() -> None:
         postgresql_using="gin",
         postgresql_with={"fastupdate": "off"},
     )
-    op.create_index("ix_movements_type", "movements", ["type", "handed_over_at", "id"])
-    op.create_index(
-        "ix_movements_ident_method", "movements", ["ident_method", "handed_over_at", "id"]
-    )
     op.execute("ANALYZE movements")
 
 
 def downgrade() -> None:
     op.drop_index("ix_movements_ident_method")
-    op.drop_index("ix_movements_type")
+    op.drop_index("ix_movements_not_issue")
     op.drop_column("movements", "item_ids")
-    op.create_index("ix_movement_lines_item", "movement_lines", ["item_id", "movement_id"])
