@@ -34,5 +34,7 @@ def post_worker_init(_worker: object) -> None:
     from kitpoint.services.faces.encoder import load_face_models
 
     load_face_models()
-    # A full collection would otherwise traverse every imported module, and stall a request.
+    # A full collection stalls a request. Exclude the imported modules from it, and run it about
+    # a ninth as often as with Python's defaults of 700, 10 and 10.
     gc.freeze()
+    gc.set_threshold(2_000, 10, 30)
