@@ -5,6 +5,7 @@ import {
   useSyncExternalStore,
 } from 'react';
 import {View} from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
 import {
   createPermissionMethods,
   getControls,
@@ -34,6 +35,18 @@ const PICTURE_STYLE = {
 };
 
 const VIEW_STYLE = {overflow: 'hidden'};
+
+// The scanner shows a printed code on a grey counter.
+const COUNTER_STYLE = {
+  alignItems: 'center',
+  justifyContent: 'center',
+  backgroundColor: '#2b333b',
+};
+const PRINTED_CODE_STYLE = {
+  overflow: 'hidden',
+  borderRadius: 8,
+  transform: 'translateY(-40px) rotate(-4deg)',
+};
 
 function captureFrame(element) {
   const canvas = document.createElement('canvas');
@@ -106,7 +119,13 @@ function CodeScannerView({active, style, onCode}) {
     }
   }, [active, scannedCode, onCode]);
 
-  return <View style={style} />;
+  return (
+    <View aria-hidden style={[style, COUNTER_STYLE]}>
+      <View style={PRINTED_CODE_STYLE}>
+        <QRCode value="kitpoint:point:NG-01" size={180} quietZone={16} />
+      </View>
+    </View>
+  );
 }
 
 export const camera = {

@@ -6,6 +6,8 @@ const STORAGE_KEY = 'preview:controls';
 
 const DEFAULT_CONTROLS = {
   isOnline: true,
+  // Read when the app starts. With null, it asks for the address, as a release build does.
+  defaultServerUrl: location.origin,
   // 'prompt' is undetermined, and is granted when the app requests it.
   cameraPermission: 'prompt',
   locationPermission: 'prompt',

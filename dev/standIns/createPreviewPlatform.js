@@ -61,6 +61,9 @@ export function createPreviewPlatform() {
     filePicker,
     share,
     haptics: {notifySuccess: () => navigator.vibrate?.(30)},
-    config: {defaultServerUrl: location.origin, allowsCleartext: true},
+    config: {
+      defaultServerUrl: getControls().defaultServerUrl,
+      allowsCleartext: true,
+    },
   };
 }

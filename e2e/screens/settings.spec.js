@@ -1,4 +1,10 @@
-import {openBoundApp, openTab, pressButton, setControls} from '../support/app';
+import {
+  openAppWithServer,
+  openBoundApp,
+  openTab,
+  pressButton,
+  setControls,
+} from '../support/app';
 import {expect, test} from '../support/fixtures';
 import {
   chooseOption,
@@ -9,13 +15,20 @@ import {
 import {addPasskey, attachVirtualAuthenticator} from '../support/passkeys';
 import {captureRequestStates} from '../support/requestStates';
 import {captureScreen, captureState} from '../support/screenshots';
+import {ALIAS_URL, routeServerAlias} from '../support/serverAlias';
 
-test.beforeEach(async ({page, admin}) => {
+test.beforeEach(async ({admin}) => {
   await createCounter(admin);
-  await openBoundApp(page, admin);
 });
 
-test('Settings', async ({page}) => {
+async function openBoundAppAtAlias(page, admin) {
+  await routeServerAlias(page);
+  await openAppWithServer(page, ALIAS_URL);
+  await openBoundApp(page, admin);
+}
+
+test('Settings', async ({page, admin}) => {
+  await openBoundAppAtAlias(page, admin);
   await openTab(page, 'Settings');
   await captureScreen(page, 'settings/settings');
 
@@ -32,7 +45,8 @@ test('Settings', async ({page}) => {
   await captureState(page, 'settings/spanish');
 });
 
-test('Settings with a queued movement', async ({page}) => {
+test('Settings with a queued movement', async ({page, admin}) => {
+  await openBoundAppAtAlias(page, admin);
   await setControls(page, {isOnline: false});
   await identifyByBadge(page, '00417', {isOffline: true});
   await issueItem(page, {name: 'Cut gloves', size: 'M'});
@@ -45,7 +59,8 @@ test('Settings with a queued movement', async ({page}) => {
   await captureState(page, 'settings/sign-out-warning');
 });
 
-test('Passkeys', async ({page}) => {
+test('Passkeys', async ({page, admin}) => {
+  await openBoundApp(page, admin);
   await attachVirtualAuthenticator(page);
   await openTab(page, 'Settings');
   await pressButton(page, /^Passkeys/);
@@ -58,11 +73,13 @@ test('Passkeys', async ({page}) => {
   await captureState(page, 'settings/passkeys-remove');
 });
 
-test('Passkeys that do not load', ({page}) =>
-  captureRequestStates(page, 'settings/passkeys', {
+test('Passkeys that do not load', async ({page, admin}) => {
+  await openBoundApp(page, admin);
+  await captureRequestStates(page, 'settings/passkeys', {
     pathnamePattern: /^\/passkeys$/,
     async openScreen() {
       await openTab(page, 'Settings');
       await pressButton(page, /^Passkeys/);
     },
-  }));
+  });
+});

@@ -1,6 +1,7 @@
 import {
   expectHome,
   openApp,
+  openAppWithServer,
   pressButton,
   requestBinding,
   setControls,
@@ -11,13 +12,19 @@ import {logins, test} from '../support/fixtures';
 import {failRequests, holdRequests} from '../support/requests';
 import {captureRequestStates} from '../support/requestStates';
 import {captureScreen, captureState} from '../support/screenshots';
+import {ALIAS_URL, routeServerAlias} from '../support/serverAlias';
 
 const POINT_NAME = 'North Gate Store';
 
 test.use({site: 'demo'});
 
 test('sign-in', async ({page}) => {
-  await openApp(page);
+  await routeServerAlias(page);
+  await openAppWithServer(page, null);
+  await page.getByLabel('Server address').fill(ALIAS_URL);
+  await captureScreen(page, 'auth/server', {hasForm: true});
+  await pressButton(page, 'Continue');
+
   await page.getByLabel('Work email').fill(logins.operator.email);
   await captureScreen(page, 'auth/sign-in', {hasForm: true});
 

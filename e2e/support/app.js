@@ -11,6 +11,13 @@ export async function setControls(page, changes) {
   await page.evaluate(values => window.setPreviewControls(values), changes);
 }
 
+/** Opens the app as a build whose default server is `defaultServerUrl`, which may be null. */
+export async function openAppWithServer(page, defaultServerUrl) {
+  await openApp(page);
+  await setControls(page, {defaultServerUrl});
+  await page.reload();
+}
+
 export async function pressButton(page, name) {
   await page
     .getByRole('button', {name, exact: typeof name === 'string'})
