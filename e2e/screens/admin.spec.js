@@ -150,7 +150,7 @@ test.describe('on the demo site', () => {
     await page.getByLabel('Consent to face matching').scrollIntoViewIfNeeded();
     await captureState(page, 'admin/organisation-texts');
     await pressButton(page, /^Time zone/);
-    await page.getByRole('searchbox').fill('sa');
+    await page.getByRole('searchbox').fill('san');
     await captureScreen(page, 'admin/organisation-time-zone');
   });
 

@@ -24,7 +24,7 @@ test('a time zone is picked from the list of the server', async () => {
   const {server} = await openOrganisation();
 
   await pressButton(/^Time zone/);
-  await pressControl('radio', 'America/Sao Paulo');
+  await pressControl('radio', /^Sao Paulo/);
   await pressButton('Save');
 
   expect(getRequestBodies(server, 'PATCH /organisation')).toEqual([

@@ -20,6 +20,15 @@ import {LANGUAGES} from '../../../translations';
 import {RecordLoader} from '../records/RecordLoader';
 import {useRecordForm} from '../records/useRecordForm';
 
+function toTimeZoneOption(name) {
+  const parts = name.replaceAll('_', ' ').split('/');
+  return {
+    value: name,
+    label: parts.at(-1),
+    description: parts.slice(0, -1).join(', '),
+  };
+}
+
 export function OrganisationScreen() {
   const {t} = useTranslation('admin');
   const organisation = useOrganisation();
@@ -64,10 +73,7 @@ function OrganisationForm({organisation, timeZoneNames}) {
         name="timeZone"
         label={t('fields.timeZone')}
         hint={t('organisation.timeZoneHint')}
-        options={timeZoneNames.map(name => ({
-          value: name,
-          label: name.replaceAll('_', ' '),
-        }))}
+        options={timeZoneNames.map(toTimeZoneOption)}
       />
       <ChipField
         name="language"
